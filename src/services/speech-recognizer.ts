@@ -1,0 +1,3 @@
+export interface SpeechRecognizer {
+  transcribe?(filePath: string, language: string): Promise<string>;
+}

@@ -1,0 +1,13 @@
+/** A line of text with its box as fractions of the image, from a top-left origin. */
+export interface RecognizedLine {
+  text: string;
+  x: number;
+  y: number;
+  width: number;
+  height: number;
+}
+
+export interface TextRecognizer {
+  /** Reads an upright image in the `FileStore`. Lines come in any order, and none is valid. */
+  recognise(imagePath: string): Promise<RecognizedLine[]>;
+}
