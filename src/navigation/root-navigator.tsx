@@ -1,0 +1,56 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+
+import { OverlayProvider } from '@/components/organisms/overlay-provider';
+import { useTheme } from '@/hooks/use-theme';
+import { EditorScreen } from '@/screens/editor/editor-screen';
+import { ExportScreen } from '@/screens/export/export-screen';
+import { IncomingShareReceiver } from '@/screens/incoming-share/incoming-share-receiver';
+import { ItemScreen } from '@/screens/item/item-screen';
+import { PageViewerScreen } from '@/screens/page-viewer/page-viewer-screen';
+import { RecordScreen } from '@/screens/record/record-screen';
+import { RestoreScreen } from '@/screens/restore/restore-screen';
+import { ScanScreen } from '@/screens/scan/scan-screen';
+import { SettingsScreen } from '@/screens/settings/settings-screen';
+import { SyncScreen } from '@/screens/sync/sync-screen';
+
+import type { StackRoutes } from './routes';
+import { TabNavigator } from './tab-navigator';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+/** Every route is a card: a native modal would be presented above the lock screen. */
+export function RootNavigator(): ReactElement {
+  const { colors, scheme } = useTheme();
+  const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
+
+  return (
+    <NavigationContainer
+      theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
+      documentTitle={{ enabled: false }}
+    >
+      <OverlayProvider>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
+            <Stack.Screen name="Scan" component={ScanScreen} />
+            <Stack.Screen name="Record" component={RecordScreen} />
+          </Stack.Group>
+          <Stack.Screen name="Editor" component={EditorScreen} />
+          <Stack.Screen name="Item" component={ItemScreen} />
+          <Stack.Screen
+            name="PageViewer"
+            component={PageViewerScreen}
+            options={{ animation: 'fade' }}
+          />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="Sync" component={SyncScreen} />
+          <Stack.Screen name="Export" component={ExportScreen} />
+          <Stack.Screen name="Restore" component={RestoreScreen} />
+        </Stack.Navigator>
+        <IncomingShareReceiver />
+      </OverlayProvider>
+    </NavigationContainer>
+  );
+}

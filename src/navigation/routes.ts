@@ -1,0 +1,33 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+
+import type { Page } from '@/lib/items/item-content';
+import type { Passage } from '@/lib/items/passage';
+
+export type TabRoutes = {
+  Home: undefined;
+  /** Each visit with parameters replaces the query and filters. A null `categoryId` is "Uncategorised". */
+  Search: { query?: string; categoryId?: string | null; tagId?: string } | undefined;
+  /** `scopeItemId` limits the next questions to one item. */
+  Ask: { scopeItemId?: string } | undefined;
+  Organise: undefined;
+};
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Scan: { draftId: string };
+  Record: { draftId: string };
+  Editor: { draftId: string };
+  Item: { itemId: string; passage?: Passage };
+  PageViewer: { pages: Page[]; initialIndex: number };
+  Settings: undefined;
+  Sync: undefined;
+  Export: undefined;
+  Restore: undefined;
+};
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- types `useNavigation`
+    interface RootParamList extends StackRoutes {}
+  }
+}

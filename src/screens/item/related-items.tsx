@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function RelatedItems(_props: { itemId: string }): ReactNode {
+  return null;
+}

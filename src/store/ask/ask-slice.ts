@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const askSlice = createSlice({ name: 'ask', initialState: {}, reducers: {} });

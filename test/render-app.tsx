@@ -1,0 +1,63 @@
+import { act, render, userEvent } from '@testing-library/react-native';
+
+import { App } from '@/app';
+import { openLibrary } from '@/lib/library';
+import type { LifecycleState } from '@/services/app-lifecycle';
+import type { AppRuntime } from '@/store/create-store';
+import type { Settings } from '@/store/settings-slice';
+
+import { createTestServices, type TestServices } from './create-test-services';
+import { seedItem, type ItemSeed } from './seed-item';
+
+interface RenderOptions {
+  /** Pass the services of an unmounted app to launch it again. */
+  services?: TestServices;
+  items?: ItemSeed[];
+  /** Applied over the stored settings. A first launch has `onboarded: true` unless this says otherwise. */
+  settings?: Partial<Settings>;
+}
+
+/** Long enough for a sheet to open or close. */
+const SETTLE_DURATION_MS = 500;
+
+/** Advances Jest's fake clock, running the timers and promises that fall due. */
+export async function advanceTime(durationMs = SETTLE_DURATION_MS): Promise<void> {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Launches the whole app on fakes, real SQLite and Jest's fake clock. */
+export async function renderApp({
+  services = createTestServices(),
+  items = [],
+  settings,
+}: RenderOptions = {}) {
+  const storedSettings = JSON.parse((await services.keyValueStore.getItem('settings')) ?? '{}');
+  const launchSettings = { onboarded: true, ...storedSettings, ...settings };
+  await services.keyValueStore.setItem('settings', JSON.stringify(launchSettings));
+
+  const itemIds: string[] = [];
+  for (const item of items) itemIds.push(await seedItem(await openLibrary(services), item));
+
+  const onReady = jest.fn<void, [AppRuntime]>();
+  const view = render(<App services={services} onReady={onReady} />);
+  await advanceTime(0);
+  await advanceTime();
+  const [{ store, dependencies }] = onReady.mock.calls[0]!;
+
+  return {
+    view,
+    user: userEvent.setup({ advanceTimers: jest.advanceTimersByTimeAsync }),
+    services,
+    store,
+    library: dependencies.library,
+    itemIds,
+    async waitForIdleQueue() {
+      await act(() => dependencies.jobQueue.waitUntilIdle());
+      await advanceTime();
+    },
+    async changeLifecycle(state: LifecycleState) {
+      await act(async () => services.appLifecycle.emitState(state));
+      await advanceTime(0);
+    },
+  };
+}
