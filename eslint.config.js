@@ -11,6 +11,7 @@ const ICON_BARREL = {
 
 const REACT_AND_EXPO = {
   regex: '^(react|react-.*|@react-.*|expo|expo-.*|@expo.*|@reduxjs/.*)(/|$)',
+  allowTypeImports: true,
   message: 'lib/ and services/ run without React, React Native and Expo.',
 };
 

@@ -13,16 +13,20 @@ export const libraryChanged = createAction('lifecycle/libraryChanged');
 
 export const lifecycleSlice = createSlice({
   name: 'lifecycle',
-  initialState: { state: 'active' as LifecycleState },
+  initialState: { state: 'active' as LifecycleState, isStartupCleanupComplete: false },
   reducers: {
     lifecycleChanged(lifecycle, { payload }: PayloadAction<LifecycleState>) {
       lifecycle.state = payload;
+    },
+    /** Scratch files and caches have been emptied, so new ones are safe to write. */
+    startupCleanupCompleted(lifecycle) {
+      lifecycle.isStartupCleanupComplete = true;
     },
   },
   selectors: { selectLifecycleState: (lifecycle) => lifecycle.state },
 });
 
-export const { lifecycleChanged } = lifecycleSlice.actions;
+export const { lifecycleChanged, startupCleanupCompleted } = lifecycleSlice.actions;
 export const { selectLifecycleState } = lifecycleSlice.selectors;
 
 export function isLaunchOrForeground(action: unknown): boolean {

@@ -4,18 +4,22 @@ import { deleteOrphanFiles, TEMPORARY_DIRECTORY } from '@/lib/media/media-files'
 import { recoverInterruptedClips } from '@/lib/recording/recover-clips';
 
 import { api, CACHE_TAGS } from './api';
-import { appLaunched, libraryChanged } from './lifecycle-slice';
+import { appLaunched, libraryChanged, startupCleanupCompleted } from './lifecycle-slice';
 import type { StartListening } from './store-types';
 
 export function startMaintenanceListeners(startListening: StartListening): void {
   startListening({
     actionCreator: appLaunched,
     async effect(_action, { dispatch, extra: { library, services } }) {
-      await library.fileStore.deleteDirectory(TEMPORARY_DIRECTORY);
-      // A recording that a kill interrupted can exist only in a cache, so recovery comes first.
-      await recoverInterruptedClips(library, services);
-      dispatch(api.util.invalidateTags(['Drafts']));
-      await library.fileStore.clearCaches();
+      try {
+        await library.fileStore.deleteDirectory(TEMPORARY_DIRECTORY);
+        // A recording that a kill interrupted can exist only in a cache, so recovery comes first.
+        await recoverInterruptedClips(library, services);
+        dispatch(api.util.invalidateTags(['Drafts']));
+        await library.fileStore.clearCaches();
+      } finally {
+        dispatch(startupCleanupCompleted());
+      }
       await deleteOrphanFiles(library);
       await purgeExpiredTombstones(library);
       await truncateWriteAheadLog(library.database);

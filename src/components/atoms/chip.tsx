@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { MIN_TARGET_SIZE, RADII, SPACING, type ColorName } from '@/constants/theme';
+import { useTheme } from '@/hooks/use-theme';
+
+import { AppText } from './app-text';
+import { Icon, type IconName } from './icon';
+import { Touchable } from './touchable';
+
+const TONES = {
+  surface: { background: 'surface', foreground: 'textPrimary' },
+  recessed: { background: 'surfaceRecessed', foreground: 'textSecondary' },
+  selected: { background: 'primary', foreground: 'onPrimary' },
+} satisfies Record<string, Record<'background' | 'foreground', ColorName>>;
+
+interface ChipProps {
+  label: string;
+  onPress(): void;
+  accessibilityLabel?: string;
+  tone?: keyof typeof TONES;
+  icon?: IconName;
+  trailingIcon?: IconName;
+}
+
+/** Draws 32 pt high inside a 44 pt target, so rows of chips need no vertical gap. */
+export function Chip({
+  label,
+  onPress,
+  accessibilityLabel = label,
+  tone = 'surface',
+  icon,
+  trailingIcon,
+}: ChipProps): ReactElement {
+  const { colors } = useTheme();
+  const { background, foreground } = TONES[tone];
+
+  return (
+    <Touchable aria-label={accessibilityLabel} onPress={() => onPress()} style={styles.target}>
+      <View style={[styles.chip, { backgroundColor: colors[background] }]}>
+        {icon && <Icon name={icon} size={16} color={foreground} />}
+        <AppText variant="label" color={foreground} numberOfLines={1} style={styles.label}>
+          {label}
+        </AppText>
+        {trailingIcon && <Icon name={trailingIcon} size={14} color={foreground} />}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {
+    minHeight: MIN_TARGET_SIZE,
+    minWidth: MIN_TARGET_SIZE,
+    maxWidth: '100%',
+    justifyContent: 'center',
+  },
+  chip: {
+    minHeight: 32,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADII.tile,
+  },
+  label: { flexShrink: 1 },
+});

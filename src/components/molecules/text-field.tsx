@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/atoms/app-text';
+import { AppTextInput, type AppTextInputProps } from '@/components/atoms/app-text-input';
+import { RADII, SPACING } from '@/constants/theme';
+import { useTheme } from '@/hooks/use-theme';
+
+import { FieldError } from './field-error';
+
+interface TextFieldProps extends AppTextInputProps {
+  error?: string | null;
+  /** Shown opposite the label, such as a character count. */
+  hint?: string;
+  /** Pass `background` inside a sheet or a card, which are `surface` themselves. */
+  background?: 'surface' | 'background';
+}
+
+export function TextField({
+  error,
+  hint,
+  background = 'surface',
+  style,
+  ...props
+}: TextFieldProps): ReactElement {
+  const { colors } = useTheme();
+
+  return (
+    <View>
+      <View style={styles.labels}>
+        <AppText aria-hidden variant="overline">
+          {props.label}
+        </AppText>
+        {hint && <AppText variant="mono">{hint}</AppText>}
+      </View>
+      <AppTextInput
+        style={[
+          styles.input,
+          props.multiline && styles.multiline,
+          { backgroundColor: colors[background] },
+          style,
+        ]}
+        {...props}
+      />
+      {error && <FieldError message={error} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  labels: {
+    minHeight: 26,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: SPACING.xs,
+    paddingBottom: SPACING.xs,
+  },
+  input: {
+    minHeight: 52,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+    borderRadius: RADII.card,
+  },
+  multiline: { minHeight: 112 },
+});
