@@ -1,16 +1,25 @@
 import type { Store } from '@reduxjs/toolkit';
 
+import { quotaSchema } from '@/lib/quota/quota';
+import { entitlementSchema } from '@/lib/subscription/entitlement';
 import type { KeyValueStore } from '@/services/key-value-store';
 
 import type { RootState } from './root-reducer';
 import { settingsSchema } from './settings-slice';
 
 /** The slices that AsyncStorage holds, each as JSON under its own name. */
-const PERSISTED_SCHEMAS = { settings: settingsSchema };
+const PERSISTED_SCHEMAS = {
+  settings: settingsSchema,
+  quota: quotaSchema,
+  entitlement: entitlementSchema,
+};
 
 type PersistedName = keyof typeof PERSISTED_SCHEMAS;
 
 const PERSISTED_NAMES = Object.keys(PERSISTED_SCHEMAS) as PersistedName[];
+
+/** The slices that "Delete all data" removes. The subscription and today's quota stay. */
+export const ERASED_SLICE_NAMES: readonly PersistedName[] = ['settings'];
 
 export async function loadPersistedState(
   keyValueStore: KeyValueStore,
@@ -23,11 +32,15 @@ export async function loadPersistedState(
   return Object.fromEntries(entries);
 }
 
-export function persistStateChanges(store: Store<RootState>, keyValueStore: KeyValueStore): void {
+/** Returns a function that stops the writing. */
+export function persistStateChanges(
+  store: Store<RootState>,
+  keyValueStore: KeyValueStore,
+): () => void {
   const storedSlices = new Map<PersistedName, unknown>(
     PERSISTED_NAMES.map((name) => [name, store.getState()[name]]),
   );
-  store.subscribe(() => {
+  return store.subscribe(() => {
     for (const name of PERSISTED_NAMES) {
       const slice = store.getState()[name];
       if (storedSlices.get(name) === slice) continue;

@@ -4,16 +4,24 @@ import { aiSlice } from './ai/ai-slice';
 import { api } from './api';
 import { askSlice } from './ask/ask-slice';
 import { lifecycleSlice } from './lifecycle-slice';
+import { lockSlice } from './lock/lock-slice';
+import { quotaSlice } from './quota/quota-slice';
 import { settingsSlice } from './settings-slice';
+import { entitlementSlice } from './subscription/entitlement-slice';
+import { upgradeSheetSlice } from './subscription/upgrade-sheet-slice';
 import { syncSlice } from './sync/sync-slice';
 
 export const rootReducer = combineSlices(
   api,
   aiSlice,
   askSlice,
+  entitlementSlice,
   lifecycleSlice,
+  lockSlice,
+  quotaSlice,
   settingsSlice,
   syncSlice,
+  upgradeSheetSlice,
 );
 
 export type RootState = ReturnType<typeof rootReducer>;

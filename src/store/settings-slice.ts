@@ -3,6 +3,8 @@ import { z } from 'zod';
 
 export const settingsSchema = z.object({
   lockEnabled: z.boolean().default(false),
+  /** The lock was turned off because the device has no passcode, and the user has not seen why. */
+  hasLockRemovalNotice: z.boolean().default(false),
   syncEnabled: z.boolean().default(false),
   lastSyncAt: z.number().nullable().default(null),
   aiAvailable: z.boolean().default(false),

@@ -1,6 +1,17 @@
-import type { FileStore } from '@/services/file-store';
+import { nativeApplicationVersion } from 'expo-application';
+
 import type { AccountServices } from '@/services/account-services';
+import type { FileStore } from '@/services/file-store';
+
+import { deviceAppSwitcherCover } from './device-app-switcher-cover';
+import { deviceAuthenticator } from './device-authenticator';
+import { HouseAdService } from './house-ad-service';
 
 export function createAccountServices(_fileStore: FileStore): AccountServices {
-  return {};
+  return {
+    ads: new HouseAdService(),
+    appSwitcherCover: deviceAppSwitcherCover,
+    appVersion: nativeApplicationVersion ?? '',
+    authenticator: deviceAuthenticator,
+  };
 }

@@ -1,0 +1,64 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import { hasLockTimeoutExpired } from '@/lib/lock/lock-timeout';
+import type { AuthenticationOutcome } from '@/services/authenticator';
+import type { Settings } from '@/store/settings-slice';
+
+interface LockState {
+  /** False at launch, so that no frame shows content before the first prompt. */
+  isAuthenticated: boolean;
+  isPromptOpen: boolean;
+  /** The outcome of the last prompt since the app locked. */
+  lastOutcome: AuthenticationOutcome | null;
+  backgroundedAt: number | null;
+  /** The lock screen prompts once for each value, so a cancelled prompt does not reopen. */
+  lockCount: number;
+}
+
+const initialState: LockState = {
+  isAuthenticated: false,
+  isPromptOpen: false,
+  lastOutcome: null,
+  backgroundedAt: null,
+  lockCount: 0,
+};
+
+export const lockSlice = createSlice({
+  name: 'lock',
+  initialState,
+  reducers: {
+    appBackgrounded(lock, { payload }: PayloadAction<{ now: number }>) {
+      lock.backgroundedAt ??= payload.now;
+    },
+    appForegrounded(lock, { payload }: PayloadAction<{ now: number }>) {
+      if (lock.backgroundedAt !== null && hasLockTimeoutExpired(lock.backgroundedAt, payload.now)) {
+        lock.isAuthenticated = false;
+        lock.lastOutcome = null;
+        lock.lockCount += 1;
+      }
+      lock.backgroundedAt = null;
+    },
+    promptOpened(lock) {
+      lock.isPromptOpen = true;
+    },
+    promptClosed(
+      lock,
+      { payload }: PayloadAction<{ outcome: AuthenticationOutcome; now: number }>,
+    ) {
+      lock.isPromptOpen = false;
+      lock.lastOutcome = payload.outcome;
+      if (payload.outcome !== 'succeeded') return;
+      lock.isAuthenticated = true;
+      // Android's passcode screen puts the app in the background, and that time does not count.
+      if (lock.backgroundedAt !== null) lock.backgroundedAt = payload.now;
+    },
+  },
+  selectors: { selectLock: (lock) => lock },
+});
+
+export const { appBackgrounded, appForegrounded, promptOpened, promptClosed } = lockSlice.actions;
+export const { selectLock } = lockSlice.selectors;
+
+export function selectIsLocked(state: { settings: Settings; lock: LockState }): boolean {
+  return state.settings.lockEnabled && !state.lock.isAuthenticated;
+}

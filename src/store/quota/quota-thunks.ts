@@ -1,0 +1,46 @@
+import { countRemainingQuestions, formatLocalDate } from '@/lib/quota/quota';
+import type { AppThunk } from '@/store/store-types';
+import { selectIsPremium } from '@/store/subscription/entitlement-slice';
+import { upgradeSheetOpened } from '@/store/subscription/upgrade-sheet-slice';
+
+import { adCompleted, localDateRead, questionSpent, selectQuota } from './quota-slice';
+
+export type RewardedAdOutcome = 'rewarded' | 'closedEarly' | 'failed';
+
+export function refreshQuota(): AppThunk {
+  return (dispatch) => void dispatch(localDateRead(formatLocalDate(Date.now())));
+}
+
+/** Returns whether a question may be asked now, and opens the limit sheet when it may not. */
+export function checkQuestionAllowed(): AppThunk<boolean> {
+  return (dispatch, getState) => {
+    dispatch(refreshQuota());
+    const state = getState();
+    if (selectIsPremium(state) || countRemainingQuestions(selectQuota(state)) > 0) return true;
+    dispatch(upgradeSheetOpened('limit'));
+    return false;
+  };
+}
+
+/** Dispatch once for each returned answer. "Not found" and errors are not answers. */
+export function questionAnswered(): AppThunk {
+  return (dispatch, getState) => {
+    dispatch(refreshQuota());
+    if (!selectIsPremium(getState())) dispatch(questionSpent());
+  };
+}
+
+export function watchRewardedAd(): AppThunk<Promise<RewardedAdOutcome>> {
+  return async (dispatch, _getState, { services: { ads } }) => {
+    try {
+      await ads.loadRewarded();
+      const { rewarded } = await ads.showRewarded();
+      if (!rewarded) return 'closedEarly';
+    } catch {
+      return 'failed';
+    }
+    dispatch(refreshQuota());
+    dispatch(adCompleted());
+    return 'rewarded';
+  };
+}
