@@ -1,0 +1,44 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+import { Linking } from 'react-native';
+
+import type { Services } from '@/services/services';
+
+import { createAccountServices } from './account/create-account-services';
+import { deviceBilling } from './device-billing';
+import { deviceLifecycle } from './device-lifecycle';
+import { createPdfRenderer } from './device-pdf-renderer';
+import { deviceEmbedder } from './local-ai/device-embedder';
+import { deviceLanguageModel } from './local-ai/device-language-model';
+import { createTextRecognizer } from './local-ai/device-text-recognizer';
+import { createRecordingServices } from './recording/create-recording-services';
+import { createScanServices } from './scan/create-scan-services';
+import { deviceFileStore } from './storage/device-file-store';
+import { openDatabase } from './storage/open-database';
+import { createSyncServices } from './sync/create-sync-services';
+import { createTransferServices } from './transfer/create-transfer-services';
+
+export function createDeviceServices(): Services {
+  const { speechRecognizer, ...recordingServices } = createRecordingServices(deviceFileStore);
+  return {
+    ...recordingServices,
+    ...createAccountServices(deviceFileStore),
+    ...createScanServices(deviceFileStore),
+    ...createSyncServices(deviceFileStore),
+    ...createTransferServices(deviceFileStore),
+    openDatabase,
+    createId: randomUUID,
+    appLifecycle: deviceLifecycle,
+    keyValueStore: AsyncStorage,
+    fileStore: deviceFileStore,
+    localAI: {
+      ...deviceLanguageModel,
+      ...deviceEmbedder,
+      ...createTextRecognizer(deviceFileStore),
+      ...speechRecognizer,
+    },
+    billing: deviceBilling,
+    pdfRenderer: createPdfRenderer(deviceFileStore),
+    systemSettings: { openAppSettings: () => Linking.openSettings() },
+  };
+}
