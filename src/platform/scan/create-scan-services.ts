@@ -1,6 +1,17 @@
-import type { FileStore } from '@/services/file-store';
 import type { ScanServices } from '@/services/scan-services';
 
-export function createScanServices(_fileStore: FileStore): ScanServices {
-  return {};
+import { deviceCacheFiles } from './device-cache-files';
+import { deviceCamera } from './device-camera';
+import { deviceImageProcessor } from './device-image-processor';
+import { deviceImportPicker } from './device-import-picker';
+import { deviceShareInbox } from './device-share-inbox';
+
+export function createScanServices(): ScanServices {
+  return {
+    cacheFiles: deviceCacheFiles,
+    camera: deviceCamera,
+    imageProcessor: deviceImageProcessor,
+    importPicker: deviceImportPicker,
+    shareInbox: deviceShareInbox,
+  };
 }

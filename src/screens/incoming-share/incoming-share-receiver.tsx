@@ -1,5 +1,75 @@
-import type { ReactNode } from 'react';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { Mutex } from 'async-mutex';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export function IncomingShareReceiver(): ReactNode {
-  return null;
+import { Button } from '@/components/atoms/button';
+import { BottomSheet } from '@/components/organisms/bottom-sheet';
+import { useDependencies } from '@/hooks/use-dependencies';
+import { useOverlays } from '@/hooks/use-overlays';
+import { importShare } from '@/lib/import/import-share';
+import { TaskStatus } from '@/screens/scan/task-status';
+import { useImportFailureSheet } from '@/screens/scan/use-import-failure-sheet';
+import { usePageTask } from '@/screens/scan/use-page-task';
+import { getErrorCode } from '@/services/coded-error';
+import { useAppSelector } from '@/store/hooks';
+import { selectIsLocked } from '@/store/lock/lock-slice';
+import type { RootState } from '@/store/root-reducer';
+
+/** The start-up clean-up empties the directories that an import works in, so it comes first. */
+function selectCanReceiveShare(state: RootState): boolean {
+  return (
+    state.lifecycle.state === 'active' &&
+    state.lifecycle.isStartupCleanupComplete &&
+    state.settings.onboarded &&
+    !selectIsLocked(state)
+  );
+}
+
+/** Turns what another app shares into a draft, and opens it in the editor. */
+export function IncomingShareReceiver(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dependencies = useDependencies();
+  const { showToast } = useOverlays();
+  const showFailures = useImportFailureSheet();
+  const task = usePageTask();
+  const canReceiveShare = useAppSelector(selectCanReceiveShare);
+  // One share raises several events, and the later ones must find the inbox empty.
+  const [inboxMutex] = useState(() => new Mutex());
+  const { shareInbox } = dependencies.services;
+
+  async function receiveShare(): Promise<void> {
+    const share = await shareInbox.readShare();
+    if (!share) return;
+    const { draftIds, failures, isComplete } = await task.run((options) =>
+      importShare(dependencies, share, options),
+    );
+
+    if (isComplete && draftIds.length === 1) {
+      navigation.dispatch(StackActions.push('Editor', { draftId: draftIds[0] }));
+    } else if (draftIds.length > 0) {
+      showToast(t('import.draftsAdded', { count: draftIds.length }));
+    }
+    void showFailures(failures, share.texts.length + share.files.length);
+  }
+
+  const checkInbox = useEffectEvent(() => {
+    inboxMutex
+      .runExclusive(receiveShare)
+      .catch((error: unknown) => showFailures([{ fileName: null, code: getErrorCode(error) }], 1));
+  });
+
+  useEffect(() => {
+    if (!canReceiveShare) return;
+    checkInbox();
+    return shareInbox.subscribe(() => checkInbox());
+  }, [canReceiveShare, shareInbox]);
+
+  return (
+    <BottomSheet isOpen={task.progress !== null && !task.isCancelling} onDismiss={task.cancel}>
+      {task.progress && <TaskStatus progress={task.progress} />}
+      <Button label={t('common.cancel')} variant="secondary" onPress={task.cancel} />
+    </BottomSheet>
+  );
 }

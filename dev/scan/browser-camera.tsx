@@ -1,0 +1,57 @@
+import { CameraView } from 'expo-camera';
+import { useEffect, useImperativeHandle, useState, type ReactElement } from 'react';
+import { Image, StyleSheet } from 'react-native';
+
+import { deviceCamera } from '@/platform/scan/device-camera';
+import type { Camera, CameraPermission, CameraPreviewProps } from '@/services/camera';
+
+import { drawSamplePage } from './sample-pages';
+
+export const CAMERA_MODES = ['automatic', 'sample pages', 'denied', 'missing'] as const;
+
+export interface BrowserCamera extends Camera {
+  /** `automatic` is the webcam, or the sample pages on a computer that has none. */
+  mode: (typeof CAMERA_MODES)[number];
+}
+
+function SamplePreview({ ref, onReady }: CameraPreviewProps): ReactElement {
+  const [photoIndex, setPhotoIndex] = useState(0);
+  const uri = drawSamplePage(photoIndex);
+
+  useImperativeHandle(ref, () => ({
+    async takePhoto() {
+      setPhotoIndex(photoIndex + 1);
+      return uri;
+    },
+  }));
+
+  return <Image source={{ uri }} onLoad={onReady} style={StyleSheet.absoluteFill} />;
+}
+
+function MissingPreview({ onError }: CameraPreviewProps): null {
+  useEffect(() => onError(), [onError]);
+  return null;
+}
+
+export function createBrowserCamera(): BrowserCamera {
+  let usesWebcam = false;
+
+  async function resolvePermission(
+    getWebcamPermission: () => Promise<CameraPermission>,
+  ): Promise<CameraPermission> {
+    usesWebcam = camera.mode === 'automatic' && (await CameraView.isAvailableAsync());
+    if (usesWebcam) return getWebcamPermission();
+    return camera.mode === 'denied' ? 'denied' : 'granted';
+  }
+
+  const camera: BrowserCamera = {
+    mode: 'automatic',
+    getPermission: () => resolvePermission(deviceCamera.getPermission),
+    requestPermission: () => resolvePermission(deviceCamera.requestPermission),
+    get Preview() {
+      if (camera.mode === 'missing') return MissingPreview;
+      return usesWebcam ? deviceCamera.Preview : SamplePreview;
+    },
+  };
+  return camera;
+}

@@ -1,0 +1,65 @@
+import {
+  clearSharedPayloads,
+  getResolvedSharedPayloadsAsync,
+  getSharedPayloads,
+  type SharePayload,
+} from 'expo-sharing';
+import { Linking } from 'react-native';
+
+import type { ExternalFile } from '@/services/import-picker';
+import type { IncomingShare, ShareInbox } from '@/services/share-inbox';
+
+type ShareContent = Pick<IncomingShare, 'texts' | 'files'>;
+
+function isText({ shareType }: SharePayload): boolean {
+  return shareType === 'text' || shareType === 'url';
+}
+
+/** Only iOS mixes links with files, and its raw file payloads are readable file URIs. */
+function readRawContent(payloads: readonly SharePayload[]): ShareContent {
+  return {
+    texts: payloads.filter(isText).map(({ value }) => value),
+    files: payloads
+      .filter((payload) => !isText(payload))
+      .map(({ value, mimeType }) => ({ uri: value, name: null, mimeType: mimeType ?? null })),
+  };
+}
+
+/** Resolving gives each file its name and, on Android, copies it from the other app. */
+async function readResolvedContent(): Promise<ShareContent> {
+  const texts: string[] = [];
+  const files: ExternalFile[] = [];
+  for (const payload of await getResolvedSharedPayloadsAsync()) {
+    const { value, contentUri, originalName, contentMimeType } = payload;
+    if (contentUri) files.push({ uri: contentUri, name: originalName, mimeType: contentMimeType });
+    else texts.push(value);
+  }
+  return { texts, files };
+}
+
+export const deviceShareInbox: ShareInbox = {
+  async readShare() {
+    const payloads = getSharedPayloads();
+    if (payloads.length === 0) return null;
+
+    function acknowledge(): void {
+      if (JSON.stringify(getSharedPayloads()) === JSON.stringify(payloads)) clearSharedPayloads();
+    }
+
+    // Resolving a link would request it from the network.
+    const hasLink = payloads.some(({ shareType }) => shareType === 'url');
+    try {
+      return { ...(hasLink ? readRawContent(payloads) : await readResolvedContent()), acknowledge };
+    } catch (error) {
+      // An unreadable share would otherwise fail again at every launch.
+      acknowledge();
+      throw error;
+    }
+  },
+
+  subscribe(listener) {
+    // Both platforms open the app at `<scheme>://expo-sharing` to announce a share.
+    const subscription = Linking.addEventListener('url', listener);
+    return () => subscription.remove();
+  },
+};

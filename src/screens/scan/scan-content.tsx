@@ -1,0 +1,101 @@
+import { StackActions, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+
+import { ScreenHeader } from '@/components/molecules/screen-header';
+import { useAction } from '@/hooks/use-action';
+import { useDependencies } from '@/hooks/use-dependencies';
+import { useLeaveDraft } from '@/hooks/use-leave-draft';
+import { hasUnsavedContent, type Draft } from '@/lib/drafts/draft';
+import { recognisePendingPages } from '@/lib/scan/recognise-pages';
+
+import { CaptureView } from './capture-view';
+import { PageReview } from './page-review';
+import { RetakeView } from './retake-view';
+import { TaskProgress } from './task-progress';
+import { useCameraStatus } from './use-camera-status';
+import { useImportActions } from './use-import-actions';
+import { usePageTask } from './use-page-task';
+
+interface PageSelection {
+  pageId: string;
+  isRetaking: boolean;
+}
+
+/** Chooses between the camera, one page's review or retake, and a running import or recognition. */
+export function ScanContent({ draft }: { draft: Draft }): ReactElement {
+  const navigation = useNavigation();
+  const { library } = useDependencies();
+  const runAction = useAction();
+  const task = usePageTask();
+  const cameraStatus = useCameraStatus();
+  const importActions = useImportActions(draft, task);
+  const [selection, setSelection] = useState<PageSelection | null>(null);
+  const selectedIndex = draft.pages.findIndex((page) => page.id === selection?.pageId);
+  const selectedPage = draft.pages[selectedIndex];
+
+  function reviewPage(pageId: string): void {
+    setSelection({ pageId, isRetaking: false });
+  }
+
+  // While a page is open, Back returns to the previous view and stays on this screen.
+  usePreventRemove(selectedPage !== undefined, () => {
+    if (selection?.isRetaking) reviewPage(selection.pageId);
+    else setSelection(null);
+  });
+  useLeaveDraft({
+    draftId: draft.id,
+    hasContent: selectedPage === undefined && hasUnsavedContent(draft),
+    prepareToLeave: async () => task.cancel(),
+  });
+
+  async function finishScan(): Promise<void> {
+    const isComplete = await task.run((options) =>
+      recognisePendingPages(library, draft.id, options),
+    );
+    if (isComplete) navigation.dispatch(StackActions.replace('Editor', { draftId: draft.id }));
+  }
+
+  if (task.progress) {
+    return (
+      <>
+        <ScreenHeader backIcon="close" onBack={navigation.goBack} />
+        <TaskProgress
+          progress={task.progress}
+          isCancelling={task.isCancelling}
+          onCancel={task.cancel}
+        />
+      </>
+    );
+  }
+  if (selectedPage && selection?.isRetaking) {
+    return (
+      <RetakeView
+        pageKey={{ draftId: draft.id, pageId: selectedPage.id }}
+        pageNumber={selectedIndex + 1}
+        cameraStatus={cameraStatus}
+        onClose={() => reviewPage(selectedPage.id)}
+      />
+    );
+  }
+  if (selectedPage) {
+    return (
+      <PageReview
+        draft={draft}
+        page={selectedPage}
+        canRetake={cameraStatus.state === 'available'}
+        onSelectPage={reviewPage}
+        onRetake={() => setSelection({ pageId: selectedPage.id, isRetaking: true })}
+        onClose={() => setSelection(null)}
+      />
+    );
+  }
+  return (
+    <CaptureView
+      draft={draft}
+      cameraStatus={cameraStatus}
+      importActions={importActions}
+      onSelectPage={reviewPage}
+      onDone={() => runAction(finishScan)}
+    />
+  );
+}

@@ -1,0 +1,16 @@
+import type { ExternalFile } from './import-picker';
+
+export interface IncomingShare {
+  /** Plain text and links. A link is never fetched. */
+  texts: string[];
+  files: ExternalFile[];
+  /** Removes the share and its files from the inbox, unless a newer share has replaced it. */
+  acknowledge(): void;
+}
+
+/** Holds the latest content that another app shared, across launches, until it is acknowledged. */
+export interface ShareInbox {
+  readShare(): Promise<IncomingShare | null>;
+  /** Reports a share that arrives while the app runs. Returns a function that removes `listener`. */
+  subscribe(listener: () => void): () => void;
+}
