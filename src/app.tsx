@@ -1,17 +1,22 @@
 import './locales/i18n';
 
 import * as SplashScreen from 'expo-splash-screen';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 
+import { LoadingState } from '@/components/molecules/loading-state';
+import { Screen } from '@/components/molecules/screen';
 import { ErrorBoundary } from '@/components/organisms/error-boundary';
 import { ThemeProvider } from '@/components/organisms/theme-provider';
 import { DependenciesContext, useDependencies } from '@/hooks/use-dependencies';
+import { RelaunchContext } from '@/hooks/use-relaunch';
 import { RootNavigator } from '@/navigation/root-navigator';
+import { HouseAdPresenter } from '@/screens/house-ad/house-ad-presenter';
+import { LockGuard } from '@/screens/lock/lock-guard';
 import { StartupErrorScreen } from '@/screens/startup/startup-error-screen';
 import { useStartup } from '@/screens/startup/use-startup';
 import type { Services } from '@/services/services';
@@ -23,7 +28,7 @@ void SplashScreen.preventAutoHideAsync();
 
 interface AppProps {
   services: Services;
-  /** Receives the store and the library once they are open. */
+  /** Receives the store and the library each time they have opened. */
   onReady?(runtime: AppRuntime): void;
 }
 
@@ -43,32 +48,67 @@ function AppContent(): ReactElement {
 
   return (
     <ThemeProvider appearance={appearance}>
-      <ErrorBoundary>
-        <RootNavigator />
-      </ErrorBoundary>
+      <LockGuard>
+        <ErrorBoundary>
+          <HouseAdPresenter>
+            <RootNavigator />
+          </HouseAdPresenter>
+        </ErrorBoundary>
+      </LockGuard>
     </ThemeProvider>
   );
 }
 
-export function App({ services, onReady }: AppProps): ReactElement {
+interface LaunchProps extends AppProps {
+  isRelaunch: boolean;
+  onClosed(): void;
+}
+
+/** One run of the app, from opening the library to closing it. */
+function Launch({ services, onReady, isRelaunch, onClosed }: LaunchProps): ReactNode {
   const startup = useStartup(services, onReady);
+
+  if (startup.status === 'ready') {
+    const { store, dependencies, close } = startup.runtime;
+    return (
+      <Provider store={store}>
+        <DependenciesContext value={dependencies}>
+          <RelaunchContext value={() => close().finally(onClosed)}>
+            <AppContent />
+          </RelaunchContext>
+        </DependenciesContext>
+      </Provider>
+    );
+  }
+
+  // The splash screen covers only the first launch.
+  if (startup.status === 'loading' && !isRelaunch) return null;
+  return (
+    <ThemeProvider appearance="system">
+      {startup.status === 'failed' ? (
+        <StartupErrorScreen errorCode={startup.errorCode} onRetry={startup.retry} />
+      ) : (
+        <Screen>
+          <LoadingState />
+        </Screen>
+      )}
+    </ThemeProvider>
+  );
+}
+
+export function App(props: AppProps): ReactElement {
+  const [launchIndex, setLaunchIndex] = useState(0);
 
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
         <KeyboardProvider>
-          {startup.status === 'failed' && (
-            <ThemeProvider appearance="system">
-              <StartupErrorScreen errorCode={startup.errorCode} onRetry={startup.retry} />
-            </ThemeProvider>
-          )}
-          {startup.status === 'ready' && (
-            <Provider store={startup.runtime.store}>
-              <DependenciesContext value={startup.runtime.dependencies}>
-                <AppContent />
-              </DependenciesContext>
-            </Provider>
-          )}
+          <Launch
+            key={launchIndex}
+            {...props}
+            isRelaunch={launchIndex > 0}
+            onClosed={() => setLaunchIndex(launchIndex + 1)}
+          />
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -13,6 +13,7 @@ export type TabRoutes = {
 };
 
 export type StackRoutes = {
+  Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Scan: { draftId: string };
   Record: { draftId: string };
@@ -20,6 +21,11 @@ export type StackRoutes = {
   Item: { itemId: string; passage?: Passage };
   PageViewer: { pages: Page[]; initialIndex: number };
   Settings: undefined;
+  WorkProfile: undefined;
+  Subscription: undefined;
+  AIStatus: undefined;
+  Legal: { document: 'privacy' | 'terms' };
+  DeleteData: undefined;
   Sync: undefined;
   Export: undefined;
   Restore: undefined;

@@ -1,3 +1,4 @@
+import { trimWorkProfile } from '@/lib/profile/profile-limits';
 import { readWorkProfile, saveWorkProfile, type WorkProfile } from '@/lib/profile/work-profile';
 
 import { api, createQueryFn } from './api';
@@ -9,7 +10,9 @@ const profileApi = api.injectEndpoints({
       providesTags: ['Profile'],
     }),
     saveWorkProfile: build.mutation<void, WorkProfile>({
-      queryFn: createQueryFn(({ library }, profile) => saveWorkProfile(library, profile)),
+      queryFn: createQueryFn(({ library }, profile) =>
+        saveWorkProfile(library, trimWorkProfile(profile)),
+      ),
       invalidatesTags: ['Profile'],
     }),
   }),

@@ -5,10 +5,10 @@ import { api } from './api';
 import { askSlice } from './ask/ask-slice';
 import { lifecycleSlice } from './lifecycle-slice';
 import { lockSlice } from './lock/lock-slice';
+import { limitSheetSlice } from './quota/limit-sheet-slice';
 import { quotaSlice } from './quota/quota-slice';
 import { settingsSlice } from './settings-slice';
 import { entitlementSlice } from './subscription/entitlement-slice';
-import { upgradeSheetSlice } from './subscription/upgrade-sheet-slice';
 import { syncSlice } from './sync/sync-slice';
 
 export const rootReducer = combineSlices(
@@ -17,11 +17,11 @@ export const rootReducer = combineSlices(
   askSlice,
   entitlementSlice,
   lifecycleSlice,
+  limitSheetSlice,
   lockSlice,
   quotaSlice,
   settingsSlice,
   syncSlice,
-  upgradeSheetSlice,
 );
 
 export type RootState = ReturnType<typeof rootReducer>;

@@ -1,6 +1,7 @@
 import { truncateWriteAheadLog } from '@/lib/database/prepare-database';
 import { serializeDatabase, type SqlExecutor } from '@/lib/database/serialized-database';
 import { MEDIA_DIRECTORY, TEMPORARY_DIRECTORY } from '@/lib/media/media-files';
+import { CodedError } from '@/services/coded-error';
 import type { Database } from '@/services/database';
 import type { KeyValueStore } from '@/services/key-value-store';
 import type { Services } from '@/services/services';
@@ -48,11 +49,15 @@ export async function eraseAllDataIfRequested(
 ): Promise<void> {
   if ((await keyValueStore.getItem(ERASURE_REQUEST_KEY)) === null) return;
 
-  // Files go first, which makes room for the database's journal on a full disk.
-  await fileStore.deleteDirectory(MEDIA_DIRECTORY);
-  await fileStore.deleteDirectory(TEMPORARY_DIRECTORY);
-  await fileStore.clearCaches();
-  await eraseDatabase(await openDatabase());
-  for (const key of erasedKeys) await keyValueStore.removeItem(key);
-  await keyValueStore.removeItem(ERASURE_REQUEST_KEY);
+  try {
+    // Files go first, which makes room for the database's journal on a full disk.
+    await fileStore.deleteDirectory(MEDIA_DIRECTORY);
+    await fileStore.deleteDirectory(TEMPORARY_DIRECTORY);
+    await fileStore.clearCaches();
+    await eraseDatabase(await openDatabase());
+    for (const key of erasedKeys) await keyValueStore.removeItem(key);
+    await keyValueStore.removeItem(ERASURE_REQUEST_KEY);
+  } catch (error) {
+    throw new CodedError('erasureFailed', 'A step of the erasure failed', { cause: error });
+  }
 }

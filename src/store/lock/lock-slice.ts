@@ -2,7 +2,8 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { hasLockTimeoutExpired } from '@/lib/lock/lock-timeout';
 import type { AuthenticationOutcome } from '@/services/authenticator';
-import type { Settings } from '@/store/settings-slice';
+import { selectLifecycleState } from '@/store/lifecycle-slice';
+import type { RootState } from '@/store/root-reducer';
 
 interface LockState {
   /** False at launch, so that no frame shows content before the first prompt. */
@@ -59,6 +60,12 @@ export const lockSlice = createSlice({
 export const { appBackgrounded, appForegrounded, promptOpened, promptClosed } = lockSlice.actions;
 export const { selectLock } = lockSlice.selectors;
 
-export function selectIsLocked(state: { settings: Settings; lock: LockState }): boolean {
+export function selectIsLocked(state: RootState): boolean {
   return state.settings.lockEnabled && !state.lock.isAuthenticated;
+}
+
+/** `backgroundedAt` keeps content hidden on return until the timeout has been checked. */
+export function selectShouldHideContent(state: RootState): boolean {
+  const isAway = selectLifecycleState(state) !== 'active' || state.lock.backgroundedAt !== null;
+  return selectIsLocked(state) || (state.settings.lockEnabled && isAway);
 }

@@ -1,11 +1,16 @@
 import { countRemainingQuestions, formatLocalDate } from '@/lib/quota/quota';
+import type { RootState } from '@/store/root-reducer';
 import type { AppThunk } from '@/store/store-types';
 import { selectIsPremium } from '@/store/subscription/entitlement-slice';
-import { upgradeSheetOpened } from '@/store/subscription/upgrade-sheet-slice';
 
+import { limitSheetOpened } from './limit-sheet-slice';
 import { adCompleted, localDateRead, questionSpent, selectQuota } from './quota-slice';
 
 export type RewardedAdOutcome = 'rewarded' | 'closedEarly' | 'failed';
+
+export function selectCanAskQuestion(state: RootState): boolean {
+  return selectIsPremium(state) || countRemainingQuestions(selectQuota(state)) > 0;
+}
 
 export function refreshQuota(): AppThunk {
   return (dispatch) => void dispatch(localDateRead(formatLocalDate(Date.now())));
@@ -15,9 +20,8 @@ export function refreshQuota(): AppThunk {
 export function checkQuestionAllowed(): AppThunk<boolean> {
   return (dispatch, getState) => {
     dispatch(refreshQuota());
-    const state = getState();
-    if (selectIsPremium(state) || countRemainingQuestions(selectQuota(state)) > 0) return true;
-    dispatch(upgradeSheetOpened('limit'));
+    if (selectCanAskQuestion(getState())) return true;
+    dispatch(limitSheetOpened());
     return false;
   };
 }

@@ -1,0 +1,31 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+interface CoverableProps {
+  /** A full-screen view that replaces `children`, or null to show them. */
+  cover: ReactNode;
+  children: ReactNode;
+}
+
+/** Under a cover, `children` stay mounted but are hidden from sight, touch and screen readers. */
+export function Coverable({ cover, children }: CoverableProps): ReactElement {
+  const isCovered = Boolean(cover);
+  return (
+    <View style={styles.fill}>
+      {/* A flattened view would move its native children each time the cover comes and goes. */}
+      <View
+        collapsable={false}
+        aria-hidden={isCovered}
+        style={[styles.fill, isCovered && styles.hidden]}
+      >
+        {children}
+      </View>
+      {isCovered && <View style={StyleSheet.absoluteFill}>{cover}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  hidden: { opacity: 0, pointerEvents: 'none' },
+});

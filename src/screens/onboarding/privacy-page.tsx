@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '@/components/atoms/app-text';
+import { Button } from '@/components/atoms/button';
+import { ScreenBody } from '@/components/molecules/screen-body';
+import { SPACING } from '@/constants/theme';
+
+import { PageHeading } from './page-heading';
+import { PrivacyIllustration } from './privacy-illustration';
+
+const MIN_HEIGHT_FOR_FULL_ILLUSTRATION = 740;
+
+export function PrivacyPage({ onContinue }: { onContinue(): void }): ReactElement {
+  const { t } = useTranslation();
+  const { height } = useWindowDimensions();
+
+  return (
+    <ScreenBody footer={<Button label={t('common.continue')} onPress={onContinue} />}>
+      <View style={styles.illustration}>
+        <PrivacyIllustration isCompact={height < MIN_HEIGHT_FOR_FULL_ILLUSTRATION} />
+      </View>
+      <PageHeading
+        overline={t('onboarding.privacyOverline')}
+        title={t('onboarding.privacyTitle')}
+        message={t('onboarding.privacyMessage')}
+      />
+      <AppText variant="aside">{t('onboarding.privacyAside')}</AppText>
+    </ScreenBody>
+  );
+}
+
+const styles = StyleSheet.create({
+  illustration: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingBottom: SPACING.xl,
+  },
+});
