@@ -1,11 +1,51 @@
 import type { RecordingServices } from '@/services/recording-services';
 import type { SpeechRecognizer } from '@/services/speech-recognizer';
 
-import type { DevFeature } from '../dev-control';
+import { createChoice, type DevFeature } from '../dev-control';
 import type { FeatureContext } from '../feature-context';
+import { createBrowserAudioPlayer } from './browser-audio-player';
+import { FakeMicrophone } from './fake-microphone';
+import { FakeRecordingPermissions } from './fake-permissions';
+import { FakeSpeechEngine } from './fake-speech-engine';
 
-export function createRecordingFeature(
-  _context: FeatureContext,
-): DevFeature<RecordingServices & { speechRecognizer: SpeechRecognizer }> {
-  return { title: 'Recording', services: { speechRecognizer: {} }, controls: [] };
+const SCRIPT = [
+  'Notes from the budget review.',
+  'Travel is capped at twelve percent of the third-quarter budget.',
+  'I need to send Finance the draft by Friday, and check whether the training line stays with us or moves to HR.',
+  'Facilities will quote for the new meeting room screens next week.',
+  'Book room four for the follow-up on the twentieth.',
+];
+
+export function createRecordingFeature({
+  fileStore,
+}: FeatureContext): DevFeature<RecordingServices & { speechRecognizer: SpeechRecognizer }> {
+  const microphone = new FakeMicrophone();
+  const permissions = new FakeRecordingPermissions();
+  const engine = new FakeSpeechEngine(fileStore, microphone, SCRIPT);
+
+  return {
+    title: 'Recording',
+    services: {
+      speechRecognizer: engine.createRecognizer(),
+      microphone,
+      recordingPermissions: permissions,
+      audioPlayer: createBrowserAudioPlayer(fileStore),
+      wakeLock: { acquire: () => () => undefined },
+    },
+    controls: [
+      createChoice('Microphone permission', permissions, 'microphone', ['granted', 'denied']),
+      createChoice('Speech permission', permissions, 'speech', ['granted', 'denied']),
+      createChoice('Microphone', microphone, 'availability', ['available', 'busy']),
+      createChoice('Speech language', engine, 'languageStatus', [
+        'installed',
+        'downloadable',
+        'needsDictation',
+        'unsupported',
+      ]),
+      createChoice('Speech engine', engine, 'behaviour', ['works', 'fails']),
+      createChoice('Recording starts at', engine, 'startPosition', ['start', 'nearLimit']),
+      { label: 'Receive a call', run: () => microphone.endStream('interrupted') },
+      { label: 'Fail the running capture', run: () => microphone.endStream('failed') },
+    ],
+  };
 }

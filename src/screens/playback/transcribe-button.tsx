@@ -1,10 +1,91 @@
-import type { ReactNode } from 'react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/atoms/app-text';
+import { Button } from '@/components/atoms/button';
+import { Card } from '@/components/atoms/card';
+import { IconButton } from '@/components/atoms/icon-button';
+import { ProgressBar } from '@/components/atoms/progress-bar';
+import { SPACING } from '@/constants/theme';
+import { useConfirm } from '@/hooks/use-confirm';
 import type { AudioClip } from '@/lib/items/item-content';
 
-export function TranscribeButton(_props: {
-  clips: AudioClip[];
+import { TranscriptionError } from './transcription-error';
+import { useMemoTranscription } from './use-memo-transcription';
+
+const PREVIEW_WORD_COUNT = 6;
+
+interface TranscribeButtonProps {
+  clips: readonly AudioClip[];
+  /** Asks before starting, because the transcript will replace that text. */
   hasText: boolean;
   onTranscript(text: string): void;
-}): ReactNode {
-  return null;
 }
+
+export function TranscribeButton({
+  clips,
+  hasText,
+  onTranscript,
+}: TranscribeButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const { progress, errorCode, startTranscription, cancelTranscription } =
+    useMemoTranscription(onTranscript);
+
+  async function confirmAndStart(): Promise<void> {
+    const confirmation = {
+      title: t('transcribe.confirmTitle'),
+      message: t('transcribe.confirmMessage'),
+      confirmLabel: t('transcribe.confirm'),
+      cancelLabel: t('transcribe.decline'),
+    };
+    if (!hasText || (await confirm(confirmation))) startTranscription(clips);
+  }
+
+  if (progress) {
+    const latestWords = progress.text.split(' ').slice(-PREVIEW_WORD_COUNT).join(' ');
+    return (
+      <Card style={styles.stack}>
+        <View style={styles.row}>
+          <View style={styles.labels}>
+            <AppText variant="label">{t('transcribe.progress')}</AppText>
+            <AppText variant="secondary" numberOfLines={1} ellipsizeMode="head">
+              {latestWords || t('transcribe.waiting')}
+            </AppText>
+          </View>
+          <IconButton
+            icon="close"
+            background="surfaceRecessed"
+            label={t('common.cancel')}
+            onPress={cancelTranscription}
+          />
+        </View>
+        <ProgressBar
+          label={t('transcribe.progress')}
+          progress={progress.fraction > 0 ? progress.fraction : null}
+          color="voice"
+        />
+      </Card>
+    );
+  }
+
+  return (
+    <View style={styles.stack}>
+      {errorCode && <TranscriptionError errorCode={errorCode} language={clips[0]?.language} />}
+      <Button
+        label={t(hasText ? 'transcribe.again' : 'transcribe.start')}
+        variant="secondary"
+        icon={hasText ? 'refresh' : 'document'}
+        isCompact
+        onPress={confirmAndStart}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: SPACING.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  labels: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,126 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Badge } from '@/components/atoms/badge';
+import { playHaptic } from '@/components/atoms/haptics';
+import { ScreenHeader } from '@/components/molecules/screen-header';
+import { SPACING } from '@/constants/theme';
+import { useAction } from '@/hooks/use-action';
+import { useLeaveDraft } from '@/hooks/use-leave-draft';
+import { useOverlays } from '@/hooks/use-overlays';
+import type { Draft } from '@/lib/drafts/draft';
+import { getRecordingPhase } from '@/lib/recording/recording-state';
+import { useGetSpeechSupportQuery } from '@/store/recording-api';
+
+import { LiveTranscript } from './live-transcript';
+import { PermissionDenied } from './permission-denied';
+import { RecordingControls } from './recording-controls';
+import { RecordingMeter } from './recording-meter';
+import { RecordingNotices } from './recording-notices';
+import { useLanguageName } from './use-language-name';
+import { useRecordingSession } from './use-recording-session';
+import { useRecordingStart } from './use-recording-start';
+
+/** Below this window height, the waveform shrinks to leave room for the transcript. */
+const COMPACT_WINDOW_HEIGHT = 700;
+
+export function Recorder({ draft }: { draft: Draft }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const runAction = useAction();
+  const { showToast } = useOverlays();
+  const [session, state] = useRecordingSession(draft);
+  const start = useRecordingStart(session);
+  const { data: support } = useGetSpeechSupportQuery(undefined);
+  const language = useLanguageName(support?.language ?? '');
+
+  const phase = getRecordingPhase(state);
+  const hasContent = phase !== 'idle';
+  const isTranscribed = hasContent
+    ? state.transcription === 'live'
+    : support?.status === 'installed';
+  useLeaveDraft({ draftId: draft.id, hasContent, prepareToLeave: () => session.finish() });
+
+  function stopRecording(): Promise<void> {
+    return runAction(async () => {
+      playHaptic('record');
+      await session.finish();
+      // A double tap on the microphone stops before anything is captured.
+      if (getRecordingPhase(session.getState()) === 'idle') return;
+      navigation.dispatch(StackActions.replace('Editor', { draftId: draft.id }));
+    });
+  }
+
+  const handleLimit = useEffectEvent(() => {
+    showToast(t('record.limitReached'));
+    void stopRecording();
+  });
+  const hasReachedLimit = state.pauseReason === 'limit';
+  useEffect(() => {
+    if (hasReachedLimit) handleLimit();
+  }, [hasReachedLimit]);
+
+  return (
+    <>
+      <ScreenHeader backIcon="close" onBack={navigation.goBack}>
+        {support && !start.deniedPermission && (
+          <View style={styles.badge}>
+            <Badge
+              icon="shield"
+              label={isTranscribed ? t('record.onDevice', { language }) : t('record.audioOnly')}
+            />
+          </View>
+        )}
+      </ScreenHeader>
+      {start.deniedPermission ? (
+        <PermissionDenied
+          permission={start.deniedPermission}
+          onRecordAudioOnly={start.startWithoutTranscript}
+          onReturnToMemo={hasContent ? start.dismissDenial : undefined}
+        />
+      ) : (
+        <View
+          style={[
+            styles.body,
+            isCompact && styles.compactBody,
+            { paddingBottom: Math.max(insets.bottom, SPACING.sm) + SPACING.sm },
+          ]}
+        >
+          <RecordingMeter
+            phase={phase}
+            elapsedMs={state.elapsedMs}
+            recentLevels={state.recentLevels}
+            waveformHeight={isCompact ? 40 : 76}
+          />
+          <LiveTranscript
+            transcript={state.transcript}
+            hint={t(`record.hint.${isTranscribed ? 'transcribed' : 'audioOnly'}.${phase}`)}
+          >
+            <RecordingNotices
+              pauseReason={state.pauseReason}
+              transcription={state.transcription}
+              elapsedSec={Math.floor(state.elapsedMs / 1000)}
+            />
+          </LiveTranscript>
+          <RecordingControls
+            phase={phase}
+            onStart={start.startRecording}
+            onPause={() => session.pause('user')}
+            onStop={stopRecording}
+          />
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: { flexShrink: 1, flexDirection: 'row', paddingRight: 10 },
+  body: { flex: 1, gap: SPACING.xl, paddingTop: SPACING.xs, paddingHorizontal: SPACING.xxl },
+  compactBody: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+});

@@ -1,0 +1,33 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState, useSyncExternalStore } from 'react';
+
+import { useDependencies } from '@/hooks/use-dependencies';
+import type { Draft } from '@/lib/drafts/draft';
+import { RecordingSession } from '@/lib/recording/recording-session';
+import type { RecordingState } from '@/lib/recording/recording-state';
+import { api } from '@/store/api';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { selectLifecycleState } from '@/store/lifecycle-slice';
+
+/** Creates a session that records only while its screen is visible. */
+export function useRecordingSession(draft: Draft): [RecordingSession, RecordingState] {
+  const dispatch = useAppDispatch();
+  const { library, services } = useDependencies();
+  const [session] = useState(() => new RecordingSession(library, services, draft));
+  const state = useSyncExternalStore(session.subscribe, session.getState);
+  const isFocused = useIsFocused();
+  const isInBackground = useAppSelector(selectLifecycleState) === 'background';
+  const mustPause = state.status === 'recording' && (isInBackground || !isFocused);
+
+  useEffect(() => {
+    if (mustPause) void session.pause('background');
+  }, [mustPause, session]);
+
+  useEffect(() => {
+    return () => {
+      void session.pause('user').then(() => dispatch(api.util.invalidateTags(['Drafts'])));
+    };
+  }, [dispatch, session]);
+
+  return [session, state];
+}
