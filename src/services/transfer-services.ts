@@ -1,1 +1,7 @@
-export interface TransferServices {}
+import type { ArchivePicker } from './archive-picker';
+import type { ShareService } from './share-service';
+
+export interface TransferServices {
+  shareService: ShareService;
+  archivePicker: ArchivePicker;
+}

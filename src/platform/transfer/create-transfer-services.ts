@@ -1,6 +1,12 @@
 import type { FileStore } from '@/services/file-store';
 import type { TransferServices } from '@/services/transfer-services';
 
-export function createTransferServices(_fileStore: FileStore): TransferServices {
-  return {};
+import { createDeviceArchivePicker } from './device-archive-picker';
+import { createDeviceShareService } from './device-share-service';
+
+export function createTransferServices(fileStore: FileStore): TransferServices {
+  return {
+    shareService: createDeviceShareService(fileStore),
+    archivePicker: createDeviceArchivePicker(fileStore),
+  };
 }

@@ -1,6 +1,61 @@
-import type { ReactNode } from 'react';
-import type { ItemDetail } from '@/lib/items/item-detail';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
-export function ShareItemButton(_props: { item: ItemDetail }): ReactNode {
-  return null;
+import { IconButton } from '@/components/atoms/icon-button';
+import { MIN_TARGET_SIZE } from '@/constants/theme';
+import { useMenu } from '@/hooks/use-menu';
+import { useOverlays } from '@/hooks/use-overlays';
+import { useTheme } from '@/hooks/use-theme';
+import { useTransferErrorMessage } from '@/hooks/use-transfer-error-message';
+import type { ItemDetail } from '@/lib/items/item-detail';
+import { listItemFileTypes, type ItemFileType } from '@/lib/share/share-item';
+import { formatDuration } from '@/lib/text/duration';
+import { useShareItemMutation } from '@/store/transfer-api';
+
+const ICON_NAMES = { pdf: 'pdf', md: 'document', wav: 'voice' } as const;
+
+interface ShareItemButtonProps {
+  item: ItemDetail;
 }
+
+export function ShareItemButton({ item }: ShareItemButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const showMenu = useMenu();
+  const { showToast } = useOverlays();
+  const getErrorMessage = useTransferErrorMessage();
+  const [shareItem, { isLoading }] = useShareItemMutation();
+
+  async function shareAs(type: ItemFileType): Promise<void> {
+    const { error } = await shareItem({ itemId: item.id, type });
+    if (error) showToast(getErrorMessage(error));
+  }
+
+  function openMenu(): void {
+    const durationSec = item.clips.reduce((sum, clip) => sum + clip.durationSec, 0);
+    const values = { count: item.pages.length, duration: formatDuration(durationSec) };
+    void showMenu({
+      title: t('shareItem.title'),
+      message: t('shareItem.message'),
+      options: listItemFileTypes(item).map((type) => ({
+        label: t(`shareItem.${type}.label`),
+        description: t(`shareItem.${type}.description`, values),
+        icon: ICON_NAMES[type],
+        onSelect: () => shareAs(type),
+      })),
+    });
+  }
+
+  return isLoading ? (
+    <ActivityIndicator
+      aria-label={t('shareItem.preparing')}
+      color={colors.textSecondary}
+      style={styles.spinner}
+    />
+  ) : (
+    <IconButton icon="share" label={t('shareItem.title')} onPress={openMenu} />
+  );
+}
+
+const styles = StyleSheet.create({ spinner: { width: MIN_TARGET_SIZE, height: MIN_TARGET_SIZE } });
