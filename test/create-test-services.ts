@@ -7,7 +7,7 @@ import { MemoryFileStore } from './fakes/memory-file-store';
 import { MemoryKeyValueStore } from './fakes/memory-key-value-store';
 import { createRecordingFakes } from './fakes/recording-fakes';
 import { createScanFakes } from './fakes/scan-fakes';
-import { createSqliteDatabase } from './fakes/sqlite-database';
+import { createSqliteDatabase, openDatabaseHandle } from './fakes/sqlite-database';
 import { createSyncFakes } from './fakes/sync-fakes';
 import { createTransferFakes } from './fakes/transfer-fakes';
 
@@ -17,7 +17,8 @@ export function createTestServices() {
   const fileStore = new MemoryFileStore();
   const { speechRecognizer, ...recordingFakes } = createRecordingFakes(fileStore);
   return {
-    openDatabase: async () => database,
+    database,
+    openDatabase: async () => openDatabaseHandle(database),
     createId: () => randomUUID(),
     appLifecycle: new FakeAppLifecycle(),
     keyValueStore: new MemoryKeyValueStore(),

@@ -33,7 +33,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         function selectTab(): void {
           // Lists scroll to their top on this event.
           navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-          if (!isSelected) navigation.navigate(name, route.params);
+          if (!isSelected) navigation.navigate(name);
         }
 
         return (

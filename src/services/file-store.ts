@@ -19,6 +19,8 @@ export interface FileStore {
   writeBytes(path: string, bytes: Uint8Array): Promise<void>;
   /** Creates the file when it does not exist. */
   appendBytes(path: string, bytes: Uint8Array): Promise<void>;
+  /** Replaces bytes of an existing file in place, so it needs no free space. */
+  overwriteBytes(path: string, offset: number, bytes: Uint8Array): Promise<void>;
   /** Copies a file from outside the store, such as a picker's result. */
   copyFromUri(sourceUri: string, path: string): Promise<void>;
   /** Replaces the file at `destinationPath`, if there is one. */

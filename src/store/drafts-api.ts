@@ -22,6 +22,10 @@ const draftsApi = api.injectEndpoints({
       queryFn: createQueryFn(({ library }, id) => readDraft(library.database, id)),
       providesTags: ['Drafts'],
     }),
+    /** Read once for the editor, which holds the fields from then on. */
+    loadDraftForEditing: build.query<Draft | null, string>({
+      queryFn: createQueryFn(({ library }, id) => readDraft(library.database, id)),
+    }),
     createDraft: build.mutation<string, ItemSource>({
       queryFn: createQueryFn(({ library }, source) => createDraft(library, source)),
     }),
@@ -48,6 +52,7 @@ const draftsApi = api.injectEndpoints({
 export const {
   useListDraftsQuery,
   useGetDraftQuery,
+  useLoadDraftForEditingQuery,
   useCreateDraftMutation,
   useOpenEditDraftMutation,
   useUpdateDraftFieldsMutation,

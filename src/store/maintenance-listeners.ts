@@ -10,11 +10,10 @@ import type { StartListening } from './store-types';
 export function startMaintenanceListeners(startListening: StartListening): void {
   startListening({
     actionCreator: appLaunched,
-    async effect(_action, { dispatch, extra: { library, services } }) {
+    async effect(_action, { dispatch, extra: { library } }) {
       try {
         await library.fileStore.deleteDirectory(TEMPORARY_DIRECTORY);
-        // A recording that a kill interrupted can exist only in a cache, so recovery comes first.
-        await recoverInterruptedClips(library, services);
+        await recoverInterruptedClips(library);
         dispatch(api.util.invalidateTags(['Drafts']));
         await library.fileStore.clearCaches();
       } finally {

@@ -32,6 +32,12 @@ export class MemoryFileStore implements FileStore {
     await this.writeBytes(path, Buffer.concat([this.files.get(path) ?? new Uint8Array(), bytes]));
   }
 
+  async overwriteBytes(path: string, offset: number, bytes: Uint8Array): Promise<void> {
+    const file = await this.readBytes(path);
+    file.set(bytes, offset);
+    this.files.set(path, file);
+  }
+
   async copyFromUri(sourceUri: string, path: string): Promise<void> {
     const bytes =
       this.externalFiles.get(sourceUri) ?? this.files.get(sourceUri.replace('memory://', ''));

@@ -21,3 +21,19 @@ export function createSqliteDatabase(connection = new Sqlite(':memory:')): Datab
     },
   };
 }
+
+/** A connection to `database` whose `close` keeps the data, as closing a file does. */
+export function openDatabaseHandle(database: Database): Database {
+  let isClosed = false;
+  function getOpenDatabase(): Database {
+    if (isClosed) throw new Error('The database connection is closed');
+    return database;
+  }
+  return {
+    execute: async (sql) => getOpenDatabase().execute(sql),
+    query: async (sql, parameters) => getOpenDatabase().query(sql, parameters),
+    async close() {
+      isClosed = true;
+    },
+  };
+}

@@ -9,7 +9,7 @@ import { useTheme } from '@/hooks/use-theme';
 interface SegmentedControlProps<Value extends string> {
   options: readonly { value: Value; label: string; isDisabled?: boolean }[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 export function SegmentedControl<Value extends string>({

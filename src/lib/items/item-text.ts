@@ -1,9 +1,10 @@
 import { hashText } from '@/lib/identifiers';
-import { truncateText } from '@/lib/text/length';
+import { collapseWhitespace, truncateText } from '@/lib/text/length';
 
 import type { ItemContent } from './item-content';
 
 const MAX_ORGANISE_INPUT_LENGTH = 6_000;
+const MAX_PREVIEW_LENGTH = 160;
 
 type ItemText = Pick<ItemContent, 'title' | 'body' | 'pages'>;
 
@@ -34,4 +35,15 @@ export function getOrganiseInput(item: ItemText): string {
 
 export function getOrganiseInputHash(item: ItemText): string {
   return hashText(getOrganiseInput(item));
+}
+
+/** Returns the start of the body, without a first line or sentence that repeats the title. */
+export function createPreview({ title, body }: Omit<ItemText, 'pages'>): string {
+  const start = collapseWhitespace(truncateText(body, MAX_PREVIEW_LENGTH + title.length));
+  const remainder = start.slice(title.length);
+  const repeatsTitle = start.startsWith(title) && /^([\s.!?。]|$)/.test(remainder);
+  return truncateText(
+    repeatsTitle ? remainder.replace(/^[\s.!?。]+/, '') : start,
+    MAX_PREVIEW_LENGTH,
+  );
 }

@@ -3,20 +3,10 @@ import { deleteJob, enqueueJob } from '@/lib/jobs/job-rows';
 import { deleteUnusedAITags, insertLabelIfMissing } from '@/lib/labels/label-rows';
 import { updateAIStatus } from '@/lib/organise/ai-status';
 import { indexItem } from '@/lib/search/index-item';
-import { collapseWhitespace, truncateText } from '@/lib/text/length';
 
 import type { AIResult, ItemContent, TagLink } from './item-content';
-import { getOrganiseInputHash, hasText } from './item-text';
+import { createPreview, getOrganiseInputHash, hasText } from './item-text';
 import { readAIResult } from './read-item';
-
-const MAX_PREVIEW_LENGTH = 160;
-
-/** Returns the start of the body, without a first line that repeats the title. */
-function createPreview({ title, body }: ItemContent): string {
-  const start = collapseWhitespace(truncateText(body, MAX_PREVIEW_LENGTH + title.length));
-  const remainder = start.startsWith(`${title} `) ? start.slice(title.length + 1) : start;
-  return truncateText(remainder, MAX_PREVIEW_LENGTH);
-}
 
 async function replaceMediaRows(transaction: SqlExecutor, content: ItemContent): Promise<void> {
   await transaction.run('DELETE FROM pages WHERE item_id = ?', [content.id]);

@@ -29,3 +29,23 @@ export function validateLabelName(kind: LabelKind, name: string): LabelNameError
   if (kind === 'category' && RESERVED_CATEGORY_KEYS.includes(key)) return 'labelNameReserved';
   return null;
 }
+
+export function formatLabelName(kind: LabelKind, name: string): string {
+  return kind === 'tag' ? `#${name}` : name;
+}
+
+export function filterLabelsByName<Named extends { name: string }>(
+  labels: readonly Named[],
+  input: string,
+): readonly Named[] {
+  const key = getLabelKey(input.trim());
+  return key === '' ? labels : labels.filter((label) => getLabelKey(label.name).includes(key));
+}
+
+/** Keeps the first spelling of each name, and drops names that are empty. */
+export function removeDuplicateNames(names: readonly string[]): string[] {
+  const keys = names.map(getLabelKey);
+  return names.filter(
+    (name, index) => keys[index] !== '' && keys.indexOf(getLabelKey(name)) === index,
+  );
+}

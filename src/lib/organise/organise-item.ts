@@ -77,7 +77,8 @@ async function storeOutput(
     : stored;
   const aiResult = await createAIResult(transaction, content, output, currentTime);
   await writeAIResult(transaction, content, aiResult, currentTime);
-  await markRecordChanged(transaction, 'aiResult', content.id, currentTime);
+  // Dated by its input, so that in sync a late result for older text loses to one for newer text.
+  await markRecordChanged(transaction, 'aiResult', content.id, content.updatedAt);
 }
 
 /** Organises the job's item. A temporary model error rejects and leaves the job pending. */

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { LabelKind } from '@/lib/labels/label';
-import { getLabelKey, normalizeLabelName } from '@/lib/labels/label-names';
+import { normalizeLabelName, removeDuplicateNames } from '@/lib/labels/label-names';
 import { MAX_LABEL_LENGTH, MAX_SUMMARY_LENGTH } from '@/lib/limits';
 import { abbreviateText, collapseWhitespace, truncateText } from '@/lib/text/length';
 
@@ -12,13 +12,9 @@ function repairLabelName(kind: LabelKind, name: string): string {
 }
 
 function repairTagNames(tags: string | string[]): string[] {
-  const namesByKey = new Map<string, string>();
-  for (const tag of typeof tags === 'string' ? tags.split(/[,、]/) : tags) {
-    const name = repairLabelName('tag', tag);
-    const key = getLabelKey(name);
-    if (key !== '' && !namesByKey.has(key)) namesByKey.set(key, name);
-  }
-  return [...namesByKey.values()].slice(0, MAX_AI_TAG_COUNT);
+  const names = typeof tags === 'string' ? tags.split(/[,、]/) : tags;
+  const repairedNames = names.map((name) => repairLabelName('tag', name));
+  return removeDuplicateNames(repairedNames).slice(0, MAX_AI_TAG_COUNT);
 }
 
 /** Repairs fields that are too long, and rejects an output that lacks one. */

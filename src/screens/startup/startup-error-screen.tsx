@@ -6,7 +6,7 @@ import { EmptyState } from '@/components/molecules/empty-state';
 import { Screen } from '@/components/molecules/screen';
 import { ScreenBody } from '@/components/molecules/screen-body';
 
-const EXPLAINED_ERROR_CODES = ['diskFull', 'databaseTooNew'] as const;
+const EXPLAINED_ERROR_CODES = ['diskFull', 'databaseTooNew', 'erasureFailed'] as const;
 
 interface StartupErrorScreenProps {
   errorCode: string;

@@ -1,0 +1,92 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/atoms/app-text';
+import { HighlightedText, type TextRange } from '@/components/atoms/highlighted-text';
+import { Icon } from '@/components/atoms/icon';
+import { IconTile } from '@/components/atoms/icon-tile';
+import { Touchable } from '@/components/atoms/touchable';
+import { RADII, SPACING } from '@/constants/theme';
+import { useTheme } from '@/hooks/use-theme';
+import type { ItemSource } from '@/lib/items/item-content';
+
+export interface ItemRowProps {
+  source: ItemSource;
+  title: string;
+  titleHighlights?: readonly TextRange[];
+  preview: string;
+  previewHighlights?: readonly TextRange[];
+  previewLineCount?: number;
+  badge: ReactNode;
+  metadata: string;
+  isPinned?: boolean;
+  accessibilityLabel: string;
+  onPress(): void;
+}
+
+/** The layout of an item or a draft in a list. */
+export function ItemRow({
+  source,
+  title,
+  titleHighlights,
+  preview,
+  previewHighlights,
+  previewLineCount = 1,
+  badge,
+  metadata,
+  isPinned = false,
+  accessibilityLabel,
+  onPress,
+}: ItemRowProps): ReactElement {
+  const { colors } = useTheme();
+
+  return (
+    <Touchable
+      aria-label={accessibilityLabel}
+      onPress={() => onPress()}
+      style={[styles.row, { backgroundColor: colors.surface }]}
+    >
+      <IconTile icon={source} source={source} />
+      <View style={styles.content}>
+        <View style={styles.line}>
+          <HighlightedText
+            variant="rowTitle"
+            numberOfLines={1}
+            text={title}
+            highlights={titleHighlights}
+            style={styles.title}
+          />
+          {isPinned && <Icon name="pin" size={16} color="textSecondary" />}
+        </View>
+        {preview !== '' && (
+          <HighlightedText
+            variant="secondary"
+            numberOfLines={previewLineCount}
+            text={preview}
+            highlights={previewHighlights}
+          />
+        )}
+        <View style={[styles.line, styles.footer]}>
+          {badge}
+          <AppText variant="mono" numberOfLines={1} style={styles.metadata}>
+            {metadata}
+          </AppText>
+        </View>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.md, padding: SPACING.md, borderRadius: RADII.card },
+  content: { flex: 1, gap: 2 },
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+  },
+  title: { flex: 1 },
+  footer: { paddingTop: SPACING.xs },
+  metadata: { flexShrink: 0, maxWidth: '65%' },
+});

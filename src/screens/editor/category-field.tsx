@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/atoms/app-text';
+import { Icon } from '@/components/atoms/icon';
+import { Touchable } from '@/components/atoms/touchable';
+import { RADII, SPACING } from '@/constants/theme';
+import { useOverlays } from '@/hooks/use-overlays';
+import { useTheme } from '@/hooks/use-theme';
+import { UNCATEGORISED_NAME } from '@/lib/drafts/draft';
+import { useAppSelector } from '@/store/hooks';
+import { useListLabelsQuery } from '@/store/labels-api';
+
+import { CategoryPicker } from './category-picker';
+
+interface CategoryFieldProps {
+  categoryName: string | null;
+  onChange(categoryName: string | null): void;
+}
+
+export function CategoryField({ categoryName, onChange }: CategoryFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { openSheet } = useOverlays();
+  const { data: categories = [] } = useListLabelsQuery('category');
+  const isAIAvailable = useAppSelector((state) => state.settings.aiAvailable);
+
+  function formatCategory(name: string | null): string {
+    if (name === null) return t(isAIAvailable ? 'editor.letAIChoose' : 'editor.noCategory');
+    return name === UNCATEGORISED_NAME ? t('labels.uncategorised') : name;
+  }
+
+  async function chooseCategory(): Promise<void> {
+    const names = [
+      ...new Set([null, ...categories.map(({ name }) => name), categoryName, UNCATEGORISED_NAME]),
+    ];
+    const options = names.map((name) => ({ label: formatCategory(name), categoryName: name }));
+    const choice = await openSheet<string | null>((close) => (
+      <CategoryPicker
+        options={options}
+        initialIndex={names.indexOf(categoryName)}
+        onChoose={close}
+      />
+    ));
+    if (choice !== undefined) onChange(choice);
+  }
+
+  return (
+    <Touchable
+      aria-label={`${t('editor.category')}, ${formatCategory(categoryName)}`}
+      onPress={chooseCategory}
+      style={[styles.field, { backgroundColor: colors.surface }]}
+    >
+      <Icon name="category" />
+      <AppText variant="rowTitle">{t('editor.category')}</AppText>
+      <AppText
+        color={categoryName === null ? 'textSecondary' : 'textPrimary'}
+        numberOfLines={1}
+        style={styles.value}
+      >
+        {formatCategory(categoryName)}
+      </AppText>
+      <Icon name="chevronDown" size={18} color="textSecondary" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {
+    minHeight: 60,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: 14,
+    borderRadius: RADII.card,
+  },
+  value: { flex: 1, textAlign: 'right' },
+});
