@@ -28,3 +28,7 @@ export async function markRecordChanged(
     [kind, id, changedAt],
   );
 }
+
+export async function hasRecordChanges(executor: SqlExecutor): Promise<boolean> {
+  return (await executor.queryFirst('SELECT 1 FROM record_changes LIMIT 1')) !== null;
+}

@@ -1,5 +1,41 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export function SyncScreen(): ReactNode {
-  return null;
+import { Screen } from '@/components/molecules/screen';
+import { ScreenHeader } from '@/components/molecules/screen-header';
+import { useAndroidBack } from '@/hooks/use-android-back';
+import { useAppSelector } from '@/store/hooks';
+
+import { CreateStep } from './create-step';
+import { JoinStep } from './join-step';
+import { SyncIntro } from './sync-intro';
+import { SyncOverview } from './sync-overview';
+import { useSyncSetup } from './use-sync-setup';
+
+export function SyncScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isEnabled = useAppSelector((state) => state.settings.syncEnabled);
+  const { step, startSetup, cancelSetup, createCopy, joinCopy, eraseCopy } = useSyncSetup();
+  useAndroidBack(cancelSetup, step !== null);
+
+  function renderBody(): ReactElement {
+    if (isEnabled) return <SyncOverview />;
+    if (step?.action === 'join') return <JoinStep onJoin={joinCopy} onErase={eraseCopy} />;
+    if (step?.action === 'create') {
+      return <CreateStep recoveryCode={step.recoveryCode} onCreate={createCopy} />;
+    }
+    return <SyncIntro onStart={startSetup} />;
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={t('sync.title')}
+        onBack={step ? cancelSetup : () => navigation.goBack()}
+      />
+      {renderBody()}
+    </Screen>
+  );
 }

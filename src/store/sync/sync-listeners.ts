@@ -1,3 +1,63 @@
+import { hasRecordChanges } from '@/lib/sync/record-changes';
+import { readStopReason } from '@/lib/sync/sync-state';
+import { api, isCompletedMutation } from '@/store/api';
+import {
+  appLaunched,
+  appUnmounted,
+  libraryChanged,
+  lifecycleChanged,
+  startupCleanupCompleted,
+} from '@/store/lifecycle-slice';
 import type { StartListening } from '@/store/store-types';
 
-export function startSyncListeners(_startListening: StartListening): void {}
+import { syncReset } from './sync-slice';
+import { requestSync } from './sync-thunks';
+
+/** Lets a save and the AI result that follows it travel in one sync. */
+const CHANGE_DELAY_MS = 5_000;
+
+/** Jobs and answers write outside mutations, and announce it by invalidating tags. */
+function mayHaveChangedRecords(action: unknown): boolean {
+  return (
+    isCompletedMutation(action) ||
+    libraryChanged.match(action) ||
+    api.util.invalidateTags.match(action)
+  );
+}
+
+function isLifecycleChange(action: unknown, state: 'active' | 'background'): boolean {
+  return lifecycleChanged.match(action) && action.payload === state;
+}
+
+export function startSyncListeners(startListening: StartListening): void {
+  startListening({
+    actionCreator: appLaunched,
+    async effect(_action, { dispatch, getState, extra }) {
+      const stopReason = await readStopReason(extra.library.database);
+      if (stopReason && !getState().settings.syncEnabled) dispatch(syncReset(stopReason));
+    },
+  });
+
+  // The first sync waits for the cleanup, which deletes the files that iCloud transfers use.
+  startListening({
+    predicate: (action, { settings, lifecycle }) =>
+      settings.syncEnabled &&
+      lifecycle.isStartupCleanupComplete &&
+      (startupCleanupCompleted.match(action) || isLifecycleChange(action, 'active')),
+    effect: (_action, { dispatch }) => dispatch(requestSync()),
+  });
+
+  startListening({
+    predicate: (action, { settings }) =>
+      appUnmounted.match(action) ||
+      (settings.syncEnabled &&
+        (mayHaveChangedRecords(action) || isLifecycleChange(action, 'background'))),
+    async effect(action, { dispatch, cancelActiveListeners, delay, extra }) {
+      cancelActiveListeners();
+      if (appUnmounted.match(action)) return extra.syncScheduler.stop();
+      // The OS suspends the app soon after it leaves the screen.
+      if (!isLifecycleChange(action, 'background')) await delay(CHANGE_DELAY_MS);
+      if (await hasRecordChanges(extra.library.database)) await dispatch(requestSync());
+    },
+  });
+}

@@ -1,0 +1,113 @@
+import { Mutex } from 'async-mutex';
+
+import { eraseDeletedContent } from '@/lib/items/delete-item';
+import { runWithReservedFiles } from '@/lib/media/media-files';
+
+import { forEachConcurrently } from './concurrency';
+import { downloadMedia, findMissingFiles } from './media-transfer';
+import { mergeRecord, type MergeOutcome } from './merge-record';
+import { getGroupId, isRecordObjectId } from './object-names';
+import { downloadRecord } from './record-transfer';
+import { getRecordMediaPaths, type RecordObject } from './sync-record';
+import { startProgress, type SyncRun } from './sync-run';
+import { countChanges } from './version';
+
+export interface PullResult {
+  /** Records that could not be read yet or are in a newer format. Their media is unknown. */
+  unreadCount: number;
+  /** Records that were read and wait for their item or their media. */
+  deferredCount: number;
+  /** The media that deferred records name. */
+  deferredPaths: Set<string>;
+}
+
+/** Returns the ids of the record objects that this device has not merged, in their groups. */
+async function listNewGroups({ library, objects }: SyncRun): Promise<string[][]> {
+  const rows = await library.database.query<{ object_id: string }>(
+    'SELECT object_id FROM sync_records UNION ALL SELECT object_id FROM sync_superseded_objects',
+  );
+  const mergedIds = new Set(rows.map((row) => row.object_id));
+  const groups = new Map<string, string[]>();
+  for (const objectId of objects.getObjectIds()) {
+    if (!isRecordObjectId(objectId) || mergedIds.has(objectId)) continue;
+    const groupId = getGroupId(objectId);
+    groups.set(groupId, [...(groups.get(groupId) ?? []), objectId]);
+  }
+  return [...groups.values()];
+}
+
+/** An item precedes its AI result and pin, and a version precedes those that it supersedes. */
+function compareMergeOrder(left: RecordObject, right: RecordObject): number {
+  return (
+    Number(right.data.kind === 'item') - Number(left.data.kind === 'item') ||
+    countChanges(right.version) - countChanges(left.version)
+  );
+}
+
+function runMerge(run: SyncRun, record: RecordObject, hasMedia: boolean): Promise<MergeOutcome> {
+  const { library, deviceId } = run;
+  return library.database.runTransaction((transaction) =>
+    mergeRecord(transaction, record, { deviceId, currentTime: library.getCurrentTime(), hasMedia }),
+  );
+}
+
+/** Downloads media only when the merge will keep the record's content. */
+function mergeWithMedia(run: SyncRun, record: RecordObject, mutex: Mutex): Promise<MergeOutcome> {
+  const paths = getRecordMediaPaths(record).filter(
+    (path) => !record.unavailablePaths.includes(path),
+  );
+  if (paths.length === 0) return runMerge(run, record, true);
+
+  // One item's media downloads at a time, because a conflict copy shares its original's files.
+  return mutex.runExclusive(() =>
+    runWithReservedFiles(run.library, paths, async () => {
+      const missingPaths = await findMissingFiles(run.library.fileStore, paths);
+      const outcome = await runMerge(run, record, missingPaths.length === 0);
+      const hasNewMedia = outcome.status === 'needsMedia' && (await downloadMedia(run, paths));
+      return hasNewMedia ? runMerge(run, record, true) : outcome;
+    }),
+  );
+}
+
+/** Downloads and merges every record that is new to this device. */
+export async function pullRecords(run: SyncRun): Promise<PullResult> {
+  const { library, objects, listener } = run;
+  const result: PullResult = { unreadCount: 0, deferredCount: 0, deferredPaths: new Set() };
+  const deletedMediaPaths: string[] = [];
+  const mediaMutex = new Mutex();
+  let hasDeletion = false;
+
+  async function downloadGroup(objectIds: readonly string[]): Promise<RecordObject[]> {
+    const records: RecordObject[] = [];
+    for (const objectId of objectIds) {
+      const record = await downloadRecord(objects, objectId);
+      if (record) records.push(record);
+      else if (!objects.hasUnreadableSegment(objectId, 'objectDamaged')) result.unreadCount += 1;
+    }
+    return records.sort(compareMergeOrder);
+  }
+
+  async function applyRecord(record: RecordObject): Promise<void> {
+    const outcome = await mergeWithMedia(run, record, mediaMutex);
+    if (outcome.status === 'changed') {
+      hasDeletion ||= record.data.value === null;
+      deletedMediaPaths.push(...outcome.deletedMediaPaths);
+      listener.onLibraryChange();
+    } else if (outcome.status !== 'unchanged') {
+      result.deferredCount += 1;
+      for (const path of getRecordMediaPaths(record)) result.deferredPaths.add(path);
+    }
+  }
+
+  const groups = await listNewGroups(run);
+  const advanceProgress = startProgress(run, 'download', groups.length);
+  try {
+    await forEachConcurrently(groups, async (objectIds) => {
+      for (const record of await downloadGroup(objectIds)) await applyRecord(record);
+      advanceProgress();
+    });
+  } finally {
+    if (hasDeletion) await eraseDeletedContent(library, deletedMediaPaths);
+  }
+  return result;
+}

@@ -1,0 +1,122 @@
+import type { Library } from '@/lib/library';
+import { CodedError } from '@/services/coded-error';
+import type { SyncServices } from '@/services/sync-services';
+
+import {
+  deleteSupersededObjects,
+  deleteUnusedMedia,
+  purgeTombstoneRecords,
+  reconcileAITags,
+  supersedeRecordsOfDeletedItems,
+} from './clean-up';
+import { deleteObjectsOfKey, findMarkerProblem } from './cloud-copy';
+import { EncryptedObjects, type UnreadableSegments } from './encrypted-objects';
+import type { EnvelopeError } from './envelope';
+import { DOWNLOAD_DIRECTORY } from './media-transfer';
+import { pullRecords, type PullResult } from './pull-records';
+import { pushRecords } from './push-records';
+import { getKeyFingerprint } from './recovery-code';
+import type { SyncListener, SyncRun } from './sync-run';
+import { loadSyncDeviceId, type StopReason } from './sync-state';
+
+/** What a completed sync could not bring to this device. */
+export interface SyncReport {
+  /** Records that a later sync can complete. */
+  waitingCount: number;
+  damagedCount: number;
+  /** Objects that a later release of the app wrote. */
+  newerCount: number;
+}
+
+function countWaitingRecords({ unreadCount, deferredCount }: PullResult): number {
+  return unreadCount + deferredCount;
+}
+
+/** Makes the library and the cloud copy equal. Two calls of `sync` must not overlap. */
+export class SyncEngine {
+  /** Held in memory, so each launch, and so each app update, tries these segments again. */
+  private readonly unreadableSegments: UnreadableSegments = new Map();
+
+  constructor(
+    private readonly library: Library,
+    private readonly services: SyncServices,
+  ) {}
+
+  /** Safe to interrupt at any point. Rejects with a `StopReason` or a `CloudErrorCode`. */
+  async sync(listener: SyncListener, signal: AbortSignal): Promise<SyncReport> {
+    const { library, services, unreadableSegments } = this;
+    const key = await services.keyStore.getKey('current');
+    if (!key) throw new CodedError<StopReason>('keyMissing', 'keyStore has no current key');
+    const listing = await services.cloudStorage.listObjects();
+    const problem = await findMarkerProblem(services.cloudStorage, listing, key);
+    if (problem) throw new CodedError(problem, `Key ${getKeyFingerprint(key)}: ${problem}`);
+    this.forgetUnlistedSegments(listing);
+
+    const deviceId = await loadSyncDeviceId(library);
+    function createRun(key: Uint8Array): SyncRun {
+      const objects = new EncryptedObjects({ services, key, listing, unreadableSegments, signal });
+      return { library, objects, deviceId, listener };
+    }
+
+    const previousKey = await this.getPreviousKey(key);
+    const previousWaitingCount = previousKey
+      ? countWaitingRecords(await pullRecords(createRun(previousKey)))
+      : 0;
+    const waitingCount = await this.exchangeRecords(createRun(key));
+    if (previousKey && previousWaitingCount === 0) {
+      await deleteObjectsOfKey(services.cloudStorage, previousKey);
+      await services.keyStore.deleteKey('previous');
+    }
+
+    return {
+      waitingCount: waitingCount + previousWaitingCount,
+      damagedCount: this.listUnreadableSegments('objectDamaged').length,
+      newerCount: this.listUnreadableSegments('objectTooNew').length,
+    };
+  }
+
+  /** A device that holds the content finds these objects missing, and uploads them again. */
+  async deleteDamagedObjects(): Promise<void> {
+    for (const name of this.listUnreadableSegments('objectDamaged')) {
+      await this.services.cloudStorage.deleteObject(name);
+      this.unreadableSegments.delete(name);
+    }
+  }
+
+  /** Returns the count of records that wait for a later sync. */
+  private async exchangeRecords(run: SyncRun): Promise<number> {
+    const { library } = this;
+    const pullResult = await pullRecords(run);
+    const waitingCount = countWaitingRecords(pullResult);
+    if (waitingCount === 0) {
+      await reconcileAITags(library);
+      await library.fileStore.deleteDirectory(DOWNLOAD_DIRECTORY);
+    }
+    await purgeTombstoneRecords(library);
+    await supersedeRecordsOfDeletedItems(library);
+
+    // This precedes the push, so that deleting items makes room in a full cloud.
+    if (pullResult.unreadCount === 0) await deleteUnusedMedia(run, pullResult.deferredPaths);
+    await pushRecords(run);
+    await deleteSupersededObjects(run);
+    return waitingCount;
+  }
+
+  /** A kill while joining can leave the current key stored as the previous one, too. */
+  private async getPreviousKey(currentKey: Uint8Array): Promise<Uint8Array | null> {
+    const key = await this.services.keyStore.getKey('previous');
+    return key && getKeyFingerprint(key) !== getKeyFingerprint(currentKey) ? key : null;
+  }
+
+  private listUnreadableSegments(error: EnvelopeError): string[] {
+    const names = [...this.unreadableSegments.keys()];
+    return names.filter((name) => this.unreadableSegments.get(name) === error);
+  }
+
+  private forgetUnlistedSegments(listing: readonly string[]): void {
+    const listedNames = new Set(listing);
+    for (const name of this.unreadableSegments.keys()) {
+      if (!listedNames.has(name)) this.unreadableSegments.delete(name);
+    }
+  }
+}
