@@ -23,7 +23,7 @@ export function createDeviceServices(): Services {
   return {
     ...recordingServices,
     ...createAccountServices(deviceFileStore),
-    ...createScanServices(deviceFileStore),
+    ...createScanServices(),
     ...createSyncServices(deviceFileStore),
     ...createTransferServices(deviceFileStore),
     openDatabase,

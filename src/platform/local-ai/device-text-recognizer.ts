@@ -9,7 +9,7 @@ export function createTextRecognizer(fileStore: FileStore): TextRecognizer {
   return {
     recognise(imagePath) {
       const languages = getLocales().flatMap(({ languageCode }) => languageCode ?? []);
-      return getLocalAIModule().recognizeText(fileStore.getUri(imagePath), languages);
+      return getLocalAIModule().recognizeText(fileStore.getUri(imagePath), [...new Set(languages)]);
     },
   };
 }

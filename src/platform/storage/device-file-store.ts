@@ -1,22 +1,20 @@
 import { randomUUID } from 'expo-crypto';
-import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths, type FileHandle } from 'expo-file-system';
 
 import { CodedError } from '@/services/coded-error';
-import type { ByteRange, FileStore } from '@/services/file-store';
+import type { FileStore } from '@/services/file-store';
 
 import { commitFile } from '../../../modules/atomic-file';
-import { clearCacheDirectories, createCacheFile } from './cache-directories';
-import { getLibraryDirectory } from './library-directory';
-
-/** A failed write with less free space than its size plus this margin counts as a full disk. */
-const FULL_DISK_MARGIN_BYTES = 8 * 2 ** 20;
+import { clearCacheDirectories } from './cache-directories';
+import { deleteIfExists, getLibraryDirectory, getStagingDirectory } from './library-directory';
+import { runWrite } from './run-write';
 
 function getFile(path: string): File {
   return new File(getLibraryDirectory(), path);
 }
 
 function requireFile(file: File): File {
-  if (!file.exists) throw new CodedError('fileMissing', 'The source file does not exist');
+  if (!file.exists) throw new CodedError('fileMissing', 'The file does not exist');
   return file;
 }
 
@@ -24,16 +22,23 @@ function createParentDirectory(file: File): void {
   file.parentDirectory.create({ intermediates: true, idempotent: true });
 }
 
-/** expo-file-system has no error code for a full disk, so the free space identifies it. */
-async function runWrite(byteCount: number, write: () => Promise<void> | void): Promise<void> {
-  const message = `A write of ${byteCount} bytes exceeds the free disk space`;
-  if (byteCount > Paths.availableDiskSpace) throw new CodedError('diskFull', message);
+function runWithHandle<Result>(
+  file: File,
+  mode: FileMode,
+  task: (handle: FileHandle) => Result,
+): Result {
+  const handle = file.open(mode);
   try {
-    await write();
-  } catch (error) {
-    if (byteCount + FULL_DISK_MARGIN_BYTES <= Paths.availableDiskSpace) throw error;
-    throw new CodedError('diskFull', message, { cause: error });
+    return task(handle);
+  } finally {
+    handle.close();
   }
+}
+
+/** On a full disk `File.write` can crash on iOS and stop short on Android. A handle throws. */
+function appendToFile(file: File, bytes: Uint8Array): void {
+  if (!file.exists) file.create({ intermediates: true });
+  runWithHandle(file, FileMode.Append, (handle) => handle.writeBytes(bytes));
 }
 
 async function moveIntoStore(source: File, path: string): Promise<void> {
@@ -47,22 +52,13 @@ async function replaceFile(
   path: string,
   fill: (stagingFile: File) => Promise<void> | void,
 ): Promise<void> {
-  const stagingFile = createCacheFile('Staging', randomUUID());
+  const stagingFile = new File(getStagingDirectory(), randomUUID());
+  createParentDirectory(stagingFile);
   try {
     await fill(stagingFile);
     await moveIntoStore(stagingFile, path);
   } finally {
-    if (stagingFile.exists) stagingFile.delete();
-  }
-}
-
-function readRange(file: File, { offset, length }: ByteRange): Uint8Array {
-  const handle = file.open(FileMode.ReadOnly);
-  try {
-    handle.offset = offset;
-    return handle.readBytes(length);
-  } finally {
-    handle.close();
+    deleteIfExists(stagingFile);
   }
 }
 
@@ -74,36 +70,39 @@ export const deviceFileStore: FileStore = {
   },
   async readBytes(path, range) {
     const file = requireFile(getFile(path));
-    return range ? readRange(file, range) : file.bytes();
+    if (!range) return file.bytes();
+    return runWithHandle(file, FileMode.ReadOnly, (handle) => {
+      handle.offset = range.offset;
+      return handle.readBytes(range.length);
+    });
   },
   writeBytes: (path, bytes) =>
-    runWrite(bytes.length, () => replaceFile(path, (stagingFile) => stagingFile.write(bytes))),
-  appendBytes: (path, bytes) =>
-    runWrite(bytes.length, () => {
-      const file = getFile(path);
-      createParentDirectory(file);
-      file.write(bytes, { append: true });
-    }),
+    runWrite(bytes.length, () => replaceFile(path, (file) => appendToFile(file, bytes))),
+  appendBytes: (path, bytes) => runWrite(bytes.length, () => appendToFile(getFile(path), bytes)),
+  async overwriteBytes(path, offset, bytes) {
+    const file = requireFile(getFile(path));
+    await runWrite(0, () =>
+      runWithHandle(file, FileMode.ReadWrite, (handle) => {
+        handle.offset = offset;
+        handle.writeBytes(bytes);
+      }),
+    );
+  },
   async copyFromUri(sourceUri, path) {
     const source = requireFile(new File(sourceUri));
-    await runWrite(source.size, () => replaceFile(path, (stagingFile) => source.copy(stagingFile)));
+    await runWrite(source.size, () => replaceFile(path, (file) => source.copy(file)));
   },
   async moveFile(sourcePath, destinationPath) {
-    await moveIntoStore(requireFile(getFile(sourcePath)), destinationPath);
+    const source = requireFile(getFile(sourcePath));
+    await runWrite(0, () => moveIntoStore(source, destinationPath));
   },
-  async deleteFile(path) {
-    const file = getFile(path);
-    if (file.exists) file.delete();
-  },
+  deleteFile: async (path) => deleteIfExists(getFile(path)),
   async listFiles(path) {
     const directory = new Directory(getLibraryDirectory(), path);
     const entries = directory.exists ? directory.list() : [];
     return entries.filter((entry) => entry instanceof File).map((file) => `${path}/${file.name}`);
   },
-  async deleteDirectory(path) {
-    const directory = new Directory(getLibraryDirectory(), path);
-    if (directory.exists) directory.delete();
-  },
+  deleteDirectory: async (path) => deleteIfExists(new Directory(getLibraryDirectory(), path)),
   clearCaches: async () => clearCacheDirectories(),
   getFreeBytes: async () => Paths.availableDiskSpace,
 };

@@ -8,9 +8,19 @@ export function getLibraryDirectory(): Directory {
   return new Directory(Paths.document, 'library');
 }
 
-/** Runs at each launch, because some file operations reset the exclusion on iOS. */
+/** Holds files while they are written. A rename out of the cache could cross file systems. */
+export function getStagingDirectory(): Directory {
+  return new Directory(getLibraryDirectory(), 'staging');
+}
+
+export function deleteIfExists(entry: { exists: boolean; delete(): void }): void {
+  if (entry.exists) entry.delete();
+}
+
+/** Runs at each launch, before any write, because some file operations reset the iOS exclusion. */
 export async function prepareLibraryDirectory(): Promise<void> {
   const directory = getLibraryDirectory();
   directory.create({ idempotent: true });
   if (Platform.OS === 'ios') await excludeFromBackup(directory.uri);
+  deleteIfExists(getStagingDirectory());
 }

@@ -14,7 +14,7 @@ export async function openDatabase(): Promise<Database> {
     DATABASE_NAME,
     // The default also finalises FTS5's own statements, which crashes on close (expo/expo#38168).
     { finalizeUnusedStatementsBeforeClosing: false },
-    decodeURIComponent(new URL(directory.uri).pathname),
+    directory.uri,
   );
   return {
     execute: (sql) => connection.execAsync(sql),
