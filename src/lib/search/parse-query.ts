@@ -1,0 +1,62 @@
+import { foldText } from './fold-text';
+import { splitWords, type Token, type Word } from './tokenize';
+
+/** One word or quoted phrase of a query. It matches where any of its phrases does. */
+export interface Clause {
+  phrases: string[][];
+  /** Whether the last term of a phrase also matches longer terms. */
+  isPrefix: boolean;
+}
+
+/** A pasted page still gives a query that runs at once. */
+const MAX_QUERY_LENGTH = 1_000;
+
+/** Double quotes may still be open while the user types. After a digit they mean inches. */
+const QUOTED_TEXT = /(?<!\d)["“”„«「]([^"“”»」]*)(["“”»」]|$)|(?<!\S)'(.+?)(')(?!\S)/gs;
+
+function createClause(words: readonly Word[], isExact: boolean): Clause {
+  const readings: Token[][] = [
+    words.flatMap((word) => word.tokens),
+    words.flatMap((word) => word.literalTokens ?? word.tokens),
+    words.flatMap(({ start, tokens, joinedTokens }) =>
+      joinedTokens?.[0]?.start === start ? joinedTokens[0] : tokens,
+    ),
+  ];
+  // The text can go on after the run, where it has a bigram in place of the last character.
+  const lastWord = words.at(-1);
+  const endsInBigram = lastWord?.isUnspaced === true && lastWord.tokens.length > 1;
+  const phrases = readings.map((tokens) =>
+    (endsInBigram ? tokens.slice(0, -1) : tokens).map((token) => token.term).join(' '),
+  );
+  return {
+    phrases: [...new Set(phrases)].map((phrase) => phrase.split(' ')),
+    isPrefix: lastWord?.isUnspaced ? !endsInBigram : !isExact,
+  };
+}
+
+/** Words that touch, such as `3階`, form one clause. */
+function createWordClauses(foldedText: string): Clause[] {
+  const groups: Word[][] = [];
+  for (const word of splitWords(foldedText)) {
+    const group = groups.at(-1);
+    if (group?.at(-1)?.end === word.start) group.push(word);
+    else groups.push([word]);
+  }
+  return groups.map((words) => createClause(words, false));
+}
+
+/** Returns the clauses that an item must all match. Operators and wildcards are ordinary text. */
+export function parseQuery(text: string): Clause[] {
+  const foldedText = foldText(text.trim().slice(0, MAX_QUERY_LENGTH));
+  const phraseClauses = Array.from(foldedText.matchAll(QUOTED_TEXT), (match) =>
+    createClause(splitWords(match[1] ?? match[3] ?? ''), Boolean(match[2] ?? match[4])),
+  );
+  const clauses = [...phraseClauses, ...createWordClauses(foldedText.replace(QUOTED_TEXT, ' ; '))];
+  const clausesByExpression = new Map(clauses.map((clause) => [formatClause(clause), clause]));
+  return [...clausesByExpression.values()].filter(({ phrases }) => phrases[0]?.[0] !== '');
+}
+
+/** Returns an FTS5 expression. Terms hold no quotation mark, so none needs escaping. */
+export function formatClause({ phrases, isPrefix }: Clause): string {
+  return phrases.map((terms) => `"${terms.join(' ')}"${isPrefix ? '*' : ''}`).join(' OR ');
+}

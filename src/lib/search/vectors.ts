@@ -1,0 +1,77 @@
+/**
+ * Unit vectors are stored as 16-bit integers. That halves their size, moves a cosine by less than
+ * 0.0002, and keeps a dot product within 31 bits, which an interpreter sums fastest.
+ */
+export type Vector = Int16Array;
+
+const SCALE = 32_767;
+
+/** Scales `values` to unit length. A zero vector stays zero. */
+export function quantizeVector(values: Float32Array): Vector {
+  const norm = Math.sqrt(values.reduce((sum, value) => sum + value * value, 0));
+  return Int16Array.from(values, (value) => Math.round((value * SCALE) / norm));
+}
+
+export function encodeVector(vector: Vector | Int32Array): Uint8Array {
+  return new Uint8Array(vector.buffer, vector.byteOffset, vector.byteLength);
+}
+
+/** A typed array needs an aligned offset, which a driver's view of its own buffer can lack. */
+export function getAlignedBuffer(bytes: Uint8Array): ArrayBufferLike {
+  return bytes.byteLength === bytes.buffer.byteLength ? bytes.buffer : new Uint8Array(bytes).buffer;
+}
+
+export function decodeVector(bytes: Uint8Array): Vector {
+  return new Int16Array(getAlignedBuffer(bytes));
+}
+
+export function getCosine(left: Vector, right: Vector): number {
+  let sum = 0;
+  for (let index = left.length - 1; index >= 0; index -= 1) sum += left[index]! * right[index]!;
+  return sum / (SCALE * SCALE);
+}
+
+export function averageVectors(vectors: readonly Vector[]): Float32Array {
+  const mean = new Float32Array(vectors[0]?.length ?? 0);
+  for (const vector of vectors) {
+    for (let index = 0; index < mean.length; index += 1) mean[index]! += vector[index]!;
+  }
+  return mean.map((sum) => sum / vectors.length);
+}
+
+/** One bit for each dimension, set where `vector` is above `centre`. */
+export function getSignBits(vector: Vector, centre: Vector): Int32Array {
+  const words = new Int32Array(Math.ceil(vector.length / 32));
+  for (let index = 0; index < vector.length; index += 1) {
+    if (vector[index]! > centre[index]!) words[index >> 5]! |= 1 << (index & 31);
+  }
+  return words;
+}
+
+let bitCountTable: Uint8Array | undefined;
+
+/** The number of set bits in each 16-bit value. It is built on first use, not at launch. */
+function getBitCountTable(): Uint8Array {
+  if (bitCountTable) return bitCountTable;
+  const table = new Uint8Array(1 << 16);
+  for (let value = 1; value < table.length; value += 1)
+    table[value] = table[value >> 1]! + (value & 1);
+  bitCountTable = table;
+  return table;
+}
+
+/** Returns the Hamming distance from `query` to each of the bit strings that `bits` holds in a row. */
+export function getHammingDistances(query: Int32Array, bits: Int32Array): Uint16Array {
+  const bitCounts = getBitCountTable();
+  const wordCount = query.length;
+  const distances = new Uint16Array(bits.length / wordCount);
+  for (let row = 0, offset = 0; row < distances.length; row += 1) {
+    let distance = 0;
+    for (let index = 0; index < wordCount; index += 1, offset += 1) {
+      const difference = query[index]! ^ bits[offset]!;
+      distance += bitCounts[difference & 0xffff]! + bitCounts[difference >>> 16]!;
+    }
+    distances[row] = distance;
+  }
+  return distances;
+}
