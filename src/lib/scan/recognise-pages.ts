@@ -2,7 +2,7 @@ import type { DraftPage } from '@/lib/drafts/draft';
 import { readDraft, writeDraftFields } from '@/lib/drafts/draft-rows';
 import type { Library } from '@/lib/library';
 
-import { composePageText } from './page-text';
+import { composePageText } from './reading-order/page-text';
 
 export interface RecognitionProgress {
   stage: 'recognising';
