@@ -1,5 +1,3 @@
-import { strFromU8, strToU8, unzipSync, zipSync, type Unzipped } from 'fflate';
-
 import { exportLibrary } from '@/lib/archive/export-library';
 import { openArchive } from '@/lib/archive/open-archive';
 import type { TaskOptions } from '@/lib/archive/progress-tracker';
@@ -35,19 +33,6 @@ export async function restoreBytes(library: Library, bytes: Uint8Array, options?
   } finally {
     await library.fileStore.deleteDirectory(archive.directory);
   }
-}
-
-/** Unzips `bytes`, lets `edit` change the files, and zips them again with compression. */
-export function editZip(bytes: Uint8Array, edit: (files: Unzipped) => unknown): Uint8Array {
-  const files = unzipSync(bytes);
-  edit(files);
-  return zipSync(files);
-}
-
-export function editZipJson(bytes: Uint8Array, name: string, changes: object): Uint8Array {
-  return editZip(bytes, (files) => {
-    files[name] = strToU8(JSON.stringify({ ...JSON.parse(strFromU8(files[name]!)), ...changes }));
-  });
 }
 
 export async function seedAnswer(library: Library, text: string, citedItemId: string) {

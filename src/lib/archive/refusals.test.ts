@@ -4,14 +4,13 @@ import { strToU8, unzipSync, zipSync } from 'fflate';
 import { getErrorCode } from '@/services/coded-error';
 
 import {
-  editZip,
-  editZipJson,
   exportBytes,
   readLibraryState,
   readUserData,
   restoreBytes,
 } from '../../../test/archive-helpers';
 import { createTestLibrary, type TestLibrary } from '../../../test/create-test-library';
+import { editZip, editZipJson } from '../../../test/edit-zip';
 import { createPickedArchive } from '../../../test/fakes/transfer-fakes';
 import { seedItem } from '../../../test/seed-item';
 import { ARCHIVE_ERROR_CODES, type ArchiveErrorCode } from './archive-reader';

@@ -1,0 +1,141 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { strToU8, zipSync } from 'fflate';
+
+import { editZipJson } from '../../../test/edit-zip';
+import type { Scene, SceneDevice } from '../scene';
+
+const FIXTURE = readFileSync(path.join(__dirname, '../../../test/fixtures/export-v1.zip'));
+const LONG_FILE_NAME = `${'Copy of the export from my old work phone '.repeat(4)}(2).zip`;
+
+async function openFromSettings(device: SceneDevice, row: RegExp): Promise<void> {
+  await device.press('Settings');
+  await device.press(row);
+}
+
+async function chooseFile(device: SceneDevice, bytes: Uint8Array, name: string): Promise<void> {
+  const chooser = device.page.waitForEvent('filechooser');
+  await device.press(/^Choose (a|another) file$/);
+  await (await chooser).setFiles({ name, mimeType: 'application/zip', buffer: Buffer.from(bytes) });
+}
+
+async function saveExport(device: SceneDevice): Promise<Buffer> {
+  const download = device.page.waitForEvent('download');
+  await device.press('Save to a folder');
+  return readFileSync(await (await download).path());
+}
+
+/** Slows each write, so that a small library stays in progress for long enough to be seen. */
+function delayFileWrites({ page }: SceneDevice): Promise<void> {
+  return page.evaluate(`{
+    const { fileStore } = window.devSession.getRuntime().dependencies.library;
+    const appendBytes = fileStore.appendBytes.bind(fileStore);
+    fileStore.appendBytes = (path, bytes) =>
+      new Promise((resolve) => setTimeout(resolve, 700)).then(() => appendBytes(path, bytes));
+  }`);
+}
+
+export const scenes: Scene[] = [
+  {
+    name: 'export',
+    isMain: true,
+    hasSampleLibrary: true,
+    async run(device) {
+      await device.waitForText('This phone holds the only copy');
+      await device.takeShot('home-notice');
+      await device.press('Settings');
+      await device.page.getByText('Delete all data').scrollIntoViewIfNeeded();
+      await device.takeShot('settings');
+      await device.press(/^Export everything/);
+      await device.takeShot('start');
+      await device.setChoice('Disk', 'full');
+      await device.press('Create export');
+      await device.takeShot('disk-full');
+      await device.setChoice('Disk', 'has space');
+      await device.press('Create export');
+      await device.waitForText('Your export is ready');
+      await device.takeShot('ready');
+      await device.press('Send to another app');
+      await device.takeShot('confirm-shared');
+      await device.press('Not yet');
+      await device.setChoice('Save to a folder', 'fails');
+      await device.press('Save to a folder');
+      await device.takeShot('save-failed');
+      await device.setChoice('Save to a folder', 'saves');
+      await saveExport(device);
+      await device.takeShot('saved');
+    },
+  },
+  {
+    name: 'export-empty',
+    async run(device) {
+      await openFromSettings(device, /^Export everything/);
+      await device.takeShot();
+    },
+  },
+  {
+    name: 'transfer-progress',
+    hasSampleLibrary: true,
+    async run(device) {
+      await openFromSettings(device, /^Export everything/);
+      await delayFileWrites(device);
+      await device.press('Create export');
+      await device.waitForText(/^[2-6]\d%$/);
+      await device.takeShot('export');
+      const bytes = await saveExport(device);
+
+      const newPhone = await device.openDevice('new-phone');
+      await openFromSettings(newPhone, /^Restore from export/);
+      await chooseFile(newPhone, bytes, 'Sheaf-2027-01-08-093200.zip');
+      await delayFileWrites(newPhone);
+      await newPhone.press('Restore');
+      await newPhone.waitForText(/^[1-6]\d%$/);
+      await newPhone.takeShot('restore');
+      await newPhone.press('Back');
+      await newPhone.takeShot('confirm-stop');
+      await newPhone.press('Keep going');
+      await newPhone.press('Go to Home');
+      await newPhone.takeShot('restored-home');
+    },
+  },
+  {
+    name: 'restore',
+    isMain: true,
+    async run(device) {
+      await openFromSettings(device, /^Restore from export/);
+      await device.takeShot('start');
+      await chooseFile(device, zipSync({ 'notes.txt': strToU8('Notes') }), 'Notes.zip');
+      await device.takeShot('foreign');
+      await chooseFile(device, FIXTURE.subarray(0, 1_000), 'Sheaf.zip');
+      await device.takeShot('truncated');
+      const part = editZipJson(FIXTURE, 'manifest.json', { partNumber: 2, partCount: 3 });
+      await chooseFile(device, part, LONG_FILE_NAME);
+      await device.takeShot('preview-part');
+      await device.setChoice('Disk', 'full');
+      await device.press('Restore');
+      await device.takeShot('disk-full');
+      await device.setChoice('Disk', 'has space');
+      await chooseFile(device, FIXTURE, 'Sheaf-2027-01-08-093200.zip');
+      await device.takeShot('preview');
+      await device.press('Restore');
+      await device.waitForText('Restore complete');
+      await device.takeShot('complete');
+    },
+  },
+  {
+    name: 'share-item',
+    isMain: true,
+    hasSampleLibrary: true,
+    async run(device) {
+      await device.press(/Expense policy, revised/);
+      await device.press('Share');
+      await device.takeShot('scan');
+      await device.press(/^Pages/);
+      await device.press('Back');
+      await device.press(/Budget review follow-ups/);
+      await device.press('Share');
+      await device.takeShot('memo');
+    },
+  },
+];
