@@ -164,22 +164,26 @@ describe('deleting', () => {
     expect(await fileStore.listFiles('media')).toEqual([]);
   });
 
-  it.each(['Camera', 'DocumentPicker', 'ImageManipulator', 'ImagePicker', 'PdfPages'])(
-    'clears the %s cache',
-    async (name) => {
-      createCacheFile(`${name}/copy`);
-
-      await fileStore.clearCaches();
-
-      expect(new Directory(Paths.cache, name).exists).toBe(false);
-    },
-  );
-
-  it('keeps an incoming share that has not been imported yet', async () => {
-    const sharedFile = createCacheFile('expo-sharing/handout.pdf');
+  it.each([
+    'Camera',
+    'DocumentPicker',
+    'ImageManipulator',
+    'ImagePicker',
+    'expo-sharing',
+    'PdfPages',
+  ])('clears the %s cache', async (name) => {
+    createCacheFile(`${name}/copy`);
 
     await fileStore.clearCaches();
 
-    expect(sharedFile.exists).toBe(true);
+    expect(new Directory(Paths.cache, name).exists).toBe(false);
+  });
+
+  it('keeps the caches that hold no content', async () => {
+    const fontFile = createCacheFile('ExponentAsset-font.ttf');
+
+    await fileStore.clearCaches();
+
+    expect(fontFile.exists).toBe(true);
   });
 });
