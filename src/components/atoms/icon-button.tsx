@@ -14,6 +14,8 @@ interface IconButtonProps {
   /** Draws a disc of this colour behind the icon. */
   background?: ColorName;
   color?: ColorName;
+  /** The size of the icon. The target is always 44 pt. */
+  size?: number;
   isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -24,6 +26,7 @@ export function IconButton({
   onPress,
   background,
   color = background === 'primary' ? 'onPrimary' : 'textPrimary',
+  size = background ? 20 : 24,
   isDisabled = false,
   style,
 }: IconButtonProps): ReactElement {
@@ -35,7 +38,7 @@ export function IconButton({
       onPress={() => onPress()}
       style={[styles.button, background && { backgroundColor: colors[background] }, style]}
     >
-      <Icon name={icon} color={color} size={background ? 20 : 24} />
+      <Icon name={icon} color={color} size={size} />
     </Touchable>
   );
 }

@@ -1,5 +1,37 @@
-import type { ReactNode } from 'react';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-export function RelatedItems(_props: { itemId: string }): ReactNode {
-  return null;
+import { FadeIn } from '@/components/atoms/fade-in';
+import { SectionLabel } from '@/components/molecules/section-label';
+import { SavedItemRow } from '@/components/organisms/saved-item-row';
+import { SPACING } from '@/constants/theme';
+import { useListRelatedItemsQuery } from '@/store/search-api';
+
+export function RelatedItems({ itemId }: { itemId: string }): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { data: items = [] } = useListRelatedItemsQuery(itemId);
+  if (items.length === 0) return null;
+
+  return (
+    <FadeIn>
+      <SectionLabel>{t('item.related')}</SectionLabel>
+      <View style={styles.rows}>
+        {items.map((item) => (
+          <SavedItemRow
+            key={item.id}
+            item={item}
+            onPress={() =>
+              navigation.isFocused() &&
+              navigation.dispatch(StackActions.push('Item', { itemId: item.id }))
+            }
+          />
+        ))}
+      </View>
+    </FadeIn>
+  );
 }
+
+const styles = StyleSheet.create({ rows: { gap: SPACING.sm } });

@@ -1,0 +1,96 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { EmptyState } from '@/components/molecules/empty-state';
+import { LoadError } from '@/components/molecules/load-error';
+import { LoadingState } from '@/components/molecules/loading-state';
+import { SectionLabel } from '@/components/molecules/section-label';
+import { SavedItemRow } from '@/components/organisms/saved-item-row';
+import { GUTTER, SPACING } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/use-announcement';
+import type { SearchHit, SearchRequest } from '@/lib/search/search-types';
+import { getErrorCode } from '@/services/coded-error';
+import { useSearchItemsInfiniteQuery } from '@/store/search-api';
+
+interface SearchResultsProps {
+  request: SearchRequest;
+  emptyState: ReactElement;
+}
+
+export function SearchResults({ request, emptyState }: SearchResultsProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const list = useRef<FlatList<SearchHit>>(null);
+  // `data` is the previous request's result until this one's arrives, so the list does not blink.
+  const { data, currentData, error, isError, refetch, hasNextPage, fetchNextPage } =
+    useSearchItemsInfiniteQuery(request);
+
+  const pages = isError ? [] : (data?.pages ?? []);
+  const count = pages[0]?.totalCount ?? 0;
+  const hasText = request.text !== '';
+  const countLabel = t(hasText ? 'search.matchCount' : 'common.itemCount', { count });
+  useAnnouncement(hasText && currentData ? countLabel : null);
+
+  const requestKey = JSON.stringify(request);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [requestKey]);
+
+  function renderHit({
+    item: { item, titleHighlights, snippet, passage, pageNumber },
+  }: {
+    item: SearchHit;
+  }): ReactElement {
+    return (
+      <View style={styles.entry}>
+        <SavedItemRow
+          item={item}
+          titleHighlights={titleHighlights}
+          preview={snippet.text}
+          previewHighlights={snippet.highlights}
+          previewLineCount={hasText ? 2 : 1}
+          extent={pageNumber === null ? undefined : t('search.page', { number: pageNumber })}
+          onPress={() =>
+            navigation.navigate('Item', { itemId: item.id, passage: passage ?? undefined })
+          }
+        />
+      </View>
+    );
+  }
+
+  function renderEmptyList(): ReactElement {
+    if (getErrorCode(error) === 'embedderUnavailable') {
+      return (
+        <EmptyState
+          icon="language"
+          title={t('search.languageTitle')}
+          message={t('search.languageMessage')}
+        />
+      );
+    }
+    if (isError) return <LoadError onRetry={refetch} />;
+    return currentData ? emptyState : <LoadingState />;
+  }
+
+  return (
+    <FlatList
+      ref={list}
+      testID="search-results"
+      data={pages.flatMap((page) => page.hits)}
+      keyExtractor={(hit) => hit.item.id}
+      renderItem={renderHit}
+      ListHeaderComponent={count > 0 ? <SectionLabel>{countLabel}</SectionLabel> : null}
+      ListEmptyComponent={renderEmptyList()}
+      onEndReached={() => hasNextPage && fetchNextPage()}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      automaticallyAdjustKeyboardInsets
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: GUTTER, paddingBottom: SPACING.sm },
+  entry: { paddingBottom: SPACING.sm },
+});
