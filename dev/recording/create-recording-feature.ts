@@ -1,3 +1,4 @@
+import { MEDIA_DIRECTORY } from '@/lib/media/media-files';
 import type { RecordingServices } from '@/services/recording-services';
 import type { SpeechRecognizer } from '@/services/speech-recognizer';
 
@@ -23,6 +24,12 @@ export function createRecordingFeature({
   const permissions = new FakeRecordingPermissions();
   const engine = new FakeSpeechEngine(fileStore, microphone, SCRIPT);
 
+  async function deleteAudioFiles(): Promise<void> {
+    for (const path of await fileStore.listFiles(MEDIA_DIRECTORY)) {
+      if (path.endsWith('.wav')) await fileStore.deleteFile(path);
+    }
+  }
+
   return {
     title: 'Recording',
     services: {
@@ -46,6 +53,7 @@ export function createRecordingFeature({
       createChoice('Recording starts at', engine, 'startPosition', ['start', 'nearLimit']),
       { label: 'Receive a call', run: () => microphone.endStream('interrupted') },
       { label: 'Fail the running capture', run: () => microphone.endStream('failed') },
+      { label: 'Delete all audio files', run: deleteAudioFiles },
     ],
   };
 }

@@ -17,7 +17,12 @@ export class FakeMicrophone implements Microphone {
     if (this.availability === 'busy' || this.isStreaming) return 'failed';
 
     let bufferIndex = 0;
-    const timer = setInterval(() => onAudio(getSpeechBuffer(bufferIndex++)), BUFFER_DURATION_MS);
+    const startTime = Date.now();
+    // A busy browser skips ticks, and a real microphone skips no audio.
+    const timer = setInterval(() => {
+      const dueCount = Math.floor((Date.now() - startTime) / BUFFER_DURATION_MS);
+      for (; bufferIndex < dueCount; bufferIndex += 1) onAudio(getSpeechBuffer(bufferIndex));
+    }, BUFFER_DURATION_MS);
     const endReason = await new Promise<CaptureEndReason>((resolve) => {
       this.endOpenStream = resolve;
       signal.addEventListener('abort', () => resolve('stopped'));

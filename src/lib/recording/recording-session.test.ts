@@ -84,6 +84,27 @@ describe('pauses', () => {
     expect(session.getState().elapsedMs).toBe(5_000);
   });
 
+  it('resumes when asked to before the pause has completed', async () => {
+    const { session, recordFor, readClipDurations } = await createTestRecording();
+    await recordFor(2_000);
+
+    void session.pause('user');
+    await recordFor(3_000);
+    await session.finish();
+
+    expect(await readClipDurations()).toEqual([2, 3]);
+  });
+
+  it('does not resume while it is finishing', async () => {
+    const { session, microphone, recordFor } = await createTestRecording();
+    await recordFor(2_000);
+
+    void session.finish();
+    await recordFor(1_000);
+
+    expect(microphone.isStreaming).toBe(false);
+  });
+
   it('pauses for a call and keeps the audio', async () => {
     const { session, microphone, recordFor, readClipDurations } = await createTestRecording();
     await recordFor(4_000);

@@ -42,9 +42,11 @@ export class RecordingSession {
   private readonly listeners = new Set<() => void>();
   private readonly unfinishedPaths = new Set<string>();
   private state: RecordingState;
+  private language = '';
   private storedText: string;
   private finishedClipsMs: number;
   private captureController = new AbortController();
+  private isFinishing = false;
   private recordingTask = Promise.resolve();
 
   constructor(library: Library, services: SessionServices, draft: Draft) {
@@ -63,13 +65,15 @@ export class RecordingSession {
     return () => this.listeners.delete(listener);
   };
 
-  /** Starts or resumes. Does nothing while a capture is open. */
+  /** Starts or resumes. During `pausing`, the next clip starts once the current one has ended. */
   start({ language, isTranscribed }: RecordingOptions): void {
-    if (this.state.status === 'recording' || this.state.status === 'pausing') return;
+    const { status } = this.state;
+    if (status === 'recording' || this.isFinishing) return;
+    this.language = language;
     this.captureController = new AbortController();
     const transcription = isTranscribed ? 'live' : 'off';
     this.updateState({ status: 'recording', pauseReason: null, transcription });
-    this.recordingTask = this.recordUntilPaused(language);
+    if (status !== 'pausing') this.recordingTask = this.recordUntilPaused();
   }
 
   /** Resolves once the microphone is released. */
@@ -80,9 +84,14 @@ export class RecordingSession {
 
   /** Pauses, and rejects unless the draft then holds everything. Repeats writes that failed. */
   async finish(): Promise<void> {
-    await this.pause('user');
-    await this.finishClips();
-    await this.storeTranscript();
+    this.isFinishing = true;
+    try {
+      await this.pause('user');
+      await this.finishClips();
+      await this.storeTranscript();
+    } finally {
+      this.isFinishing = false;
+    }
   }
 
   private updateState(changes: Partial<RecordingState>): void {
@@ -100,14 +109,14 @@ export class RecordingSession {
     this.requestPause(getErrorCode(error) === 'diskFull' ? 'diskFull' : 'writeFailed');
   };
 
-  private async recordUntilPaused(language: string): Promise<void> {
+  private async recordUntilPaused(): Promise<void> {
     const releaseWakeLock = this.services.wakeLock.acquire();
     const checkpointTimer = setInterval(() => {
       this.runCheckpoint().catch(this.pauseAfterError);
     }, CHECKPOINT_INTERVAL_MS);
 
     while (this.state.status === 'recording') {
-      await this.recordClip(language).catch(this.pauseAfterError);
+      await this.recordClip(this.language).catch(this.pauseAfterError);
     }
 
     clearInterval(checkpointTimer);
@@ -181,7 +190,7 @@ export class RecordingSession {
 
   /** Unless this requests a pause, the next clip starts at once. */
   private handleCaptureEnd(endReason: CaptureEndReason, clipMs: number): void {
-    if (this.state.status !== 'recording') return;
+    if (this.state.status !== 'recording' || endReason === 'stopped') return;
     if (endReason === 'interrupted') {
       this.requestPause('interrupted');
     } else if (this.state.transcription !== 'live') {

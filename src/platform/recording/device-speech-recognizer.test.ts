@@ -217,7 +217,10 @@ describe('transcribe', () => {
 
     void recognizer.transcribe('media/clip.wav', createRequest().request);
     await jest.advanceTimersByTimeAsync(0);
-
     expect(nativeModule.start).toHaveBeenCalledTimes(1);
+
+    mockEvents.emit('end');
+    await jest.advanceTimersByTimeAsync(0);
+    expect(nativeModule.start).toHaveBeenCalledTimes(2);
   });
 });

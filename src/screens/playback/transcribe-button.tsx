@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,6 +10,7 @@ import { ProgressBar } from '@/components/atoms/progress-bar';
 import { SPACING } from '@/constants/theme';
 import { useConfirm } from '@/hooks/use-confirm';
 import type { AudioClip } from '@/lib/items/item-content';
+import { useListMissingAudioQuery } from '@/store/recording-api';
 
 import { TranscriptionError } from './transcription-error';
 import { useMemoTranscription } from './use-memo-transcription';
@@ -27,21 +28,36 @@ export function TranscribeButton({
   clips,
   hasText,
   onTranscript,
-}: TranscribeButtonProps): ReactElement {
+}: TranscribeButtonProps): ReactElement | null {
   const { t } = useTranslation();
   const confirm = useConfirm();
-  const { progress, errorCode, startTranscription, cancelTranscription } =
-    useMemoTranscription(onTranscript);
+  const { data: missingPaths = [] } = useListMissingAudioQuery(clips.map((clip) => clip.filePath));
+  const [isReplacementConfirmed, setIsReplacementConfirmed] = useState(false);
 
-  async function confirmAndStart(): Promise<void> {
-    const confirmation = {
+  function confirmReplacement(): Promise<boolean> {
+    return confirm({
       title: t('transcribe.confirmTitle'),
       message: t('transcribe.confirmMessage'),
       confirmLabel: t('transcribe.confirm'),
       cancelLabel: t('transcribe.decline'),
-    };
-    if (!hasText || (await confirm(confirmation))) startTranscription(clips);
+    });
   }
+
+  /** The user may have typed into an empty field while the recogniser ran. */
+  async function confirmAndDeliver(text: string): Promise<void> {
+    if (!hasText || isReplacementConfirmed || (await confirmReplacement())) onTranscript(text);
+  }
+
+  const { progress, errorCode, startTranscription, cancelTranscription } =
+    useMemoTranscription(confirmAndDeliver);
+
+  async function confirmAndStart(): Promise<void> {
+    if (hasText && !(await confirmReplacement())) return;
+    setIsReplacementConfirmed(hasText);
+    startTranscription(clips);
+  }
+
+  if (missingPaths.length > 0) return null;
 
   if (progress) {
     const latestWords = progress.text.split(' ').slice(-PREVIEW_WORD_COUNT).join(' ');

@@ -1,12 +1,11 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
 import { useDependencies } from '@/hooks/use-dependencies';
 import type { AudioClip } from '@/lib/items/item-content';
 import { getMemoDurationSec } from '@/lib/recording/memo-timeline';
 import { playMemo } from '@/lib/recording/play-memo';
-import { useAppSelector } from '@/store/hooks';
-import { selectLifecycleState } from '@/store/lifecycle-slice';
+
+import { useIsScreenVisible } from './use-is-screen-visible';
 
 const RATES = [1, 1.5, 2, 0.75];
 
@@ -29,14 +28,13 @@ interface MemoPlayback {
 
 export function useMemoPlayback(clips: readonly AudioClip[]): MemoPlayback {
   const { audioPlayer } = useDependencies().services;
-  const isFocused = useIsFocused();
-  const isInBackground = useAppSelector(selectLifecycleState) === 'background';
+  const isVisible = useIsScreenVisible();
   const [run, setRun] = useState<PlaybackRun | null>(null);
   const [positionSec, setPositionSec] = useState(0);
   const [rate, setRate] = useState(1);
   const [hasFailed, setHasFailed] = useState(false);
 
-  if (run && (!isFocused || isInBackground)) setRun(null);
+  if (run && !isVisible) setRun(null);
 
   useEffect(() => {
     if (!run) return;

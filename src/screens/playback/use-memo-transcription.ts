@@ -1,10 +1,11 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useDependencies } from '@/hooks/use-dependencies';
 import type { AudioClip } from '@/lib/items/item-content';
 import { transcribeMemo, type TranscriptionProgress } from '@/lib/recording/transcribe-memo';
 import { getErrorCode } from '@/services/coded-error';
+
+import { useIsScreenVisible } from './use-is-screen-visible';
 
 const INITIAL_PROGRESS: TranscriptionProgress = { fraction: 0, text: '' };
 
@@ -16,16 +17,16 @@ interface MemoTranscription {
   cancelTranscription(): void;
 }
 
-/** Leaving the screen cancels, which frees the recogniser for a recording. */
+/** Leaving the screen or the app cancels, which frees the recogniser for a recording. */
 export function useMemoTranscription(onTranscript: (text: string) => void): MemoTranscription {
   const { services } = useDependencies();
-  const isFocused = useIsFocused();
+  const isVisible = useIsScreenVisible();
   const [activeClips, setActiveClips] = useState<readonly AudioClip[] | null>(null);
   const [progress, setProgress] = useState(INITIAL_PROGRESS);
   const [errorCode, setErrorCode] = useState<string | null>(null);
   const deliverTranscript = useEffectEvent(onTranscript);
 
-  if (activeClips && !isFocused) setActiveClips(null);
+  if (activeClips && !isVisible) setActiveClips(null);
 
   useEffect(() => {
     if (!activeClips) return;

@@ -1,13 +1,12 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, useSyncExternalStore } from 'react';
 
 import { useDependencies } from '@/hooks/use-dependencies';
 import type { Draft } from '@/lib/drafts/draft';
 import { RecordingSession } from '@/lib/recording/recording-session';
 import type { RecordingState } from '@/lib/recording/recording-state';
+import { useIsScreenVisible } from '@/screens/playback/use-is-screen-visible';
 import { api } from '@/store/api';
-import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { selectLifecycleState } from '@/store/lifecycle-slice';
+import { useAppDispatch } from '@/store/hooks';
 
 /** Creates a session that records only while its screen is visible. */
 export function useRecordingSession(draft: Draft): [RecordingSession, RecordingState] {
@@ -15,9 +14,8 @@ export function useRecordingSession(draft: Draft): [RecordingSession, RecordingS
   const { library, services } = useDependencies();
   const [session] = useState(() => new RecordingSession(library, services, draft));
   const state = useSyncExternalStore(session.subscribe, session.getState);
-  const isFocused = useIsFocused();
-  const isInBackground = useAppSelector(selectLifecycleState) === 'background';
-  const mustPause = state.status === 'recording' && (isInBackground || !isFocused);
+  const isVisible = useIsScreenVisible();
+  const mustPause = state.status === 'recording' && !isVisible;
 
   useEffect(() => {
     if (mustPause) void session.pause('background');

@@ -1,0 +1,159 @@
+import type { Scene, SceneDevice } from '../scene';
+
+const MEMO = {
+  title: 'Budget review follow-ups',
+  body: 'Notes from the budget review. Travel is capped at twelve percent of the third-quarter budget.',
+  durationSec: 134,
+};
+
+async function startRecording(device: SceneDevice): Promise<void> {
+  await device.press('Record');
+  await device.press('Start recording');
+}
+
+async function openMemo(device: SceneDevice): Promise<void> {
+  await device.addItems([MEMO]);
+  await device.press(new RegExp(MEMO.title));
+}
+
+async function transcribeAgain(device: SceneDevice): Promise<void> {
+  await device.press('Transcribe again');
+  await device.press('Replace text');
+}
+
+export const scenes: Scene[] = [
+  {
+    name: 'record',
+    isMain: true,
+    async run(device) {
+      await device.press('Record');
+      await device.waitForText('On this phone · English');
+      await device.takeShot('idle');
+      await device.press('Start recording');
+      await device.waitForText(/check whether/);
+      await device.takeShot('recording');
+      await device.press('Pause');
+      await device.takeShot('paused');
+      await device.press('Resume');
+      await device.waitForText(/Facilities will quote/);
+      await device.runAction('Receive a call');
+      await device.waitForText(/A call or another app/);
+      await device.takeShot('call');
+      await device.press('Close');
+      await device.waitForText('Keep draft');
+      await device.takeShot('leave');
+      await device.press('Cancel');
+      await device.press('Stop');
+      await device.press('Play recording');
+      await device.waitForText(/^0:0[3-9]$/);
+      await device.takeShot('editor');
+    },
+  },
+  {
+    name: 'record-denied',
+    isMain: true,
+    choices: { 'Microphone permission': 'denied', 'Speech permission': 'denied' },
+    async run(device) {
+      await startRecording(device);
+      await device.takeShot('microphone');
+      await device.setChoice('Microphone permission', 'granted');
+      await device.runAction('Show app switcher');
+      await device.runAction('Return to the app');
+      await device.press('Start recording');
+      await device.takeShot('speech');
+    },
+  },
+  {
+    name: 'record-language',
+    isMain: true,
+    choices: { 'Speech language': 'downloadable' },
+    async run(device) {
+      await device.press('Record');
+      await device.waitForText('Download English');
+      await device.takeShot('downloadable');
+      await device.setChoice('Speech language', 'needsDictation');
+      await device.runAction('Show app switcher');
+      await device.runAction('Return to the app');
+      await device.waitForText(/Turn on Dictation/);
+      await device.takeShot('dictation');
+      await device.setChoice('Speech language', 'unsupported');
+      await device.runAction('Show app switcher');
+      await device.runAction('Return to the app');
+      await device.press('Start recording');
+      await device.waitForText(/^00:0[3-9]$/);
+      await device.takeShot('audio-only');
+    },
+  },
+  {
+    name: 'record-failures',
+    choices: { Microphone: 'busy' },
+    async run(device) {
+      await startRecording(device);
+      await device.waitForText("The microphone isn't available");
+      await device.takeShot('microphone-busy');
+      await device.setChoice('Microphone', 'available');
+      await device.press('Start recording');
+      await device.waitForText(/twelve percent/);
+      await device.runAction('Fail the running capture');
+      await device.waitForText('The transcript stopped');
+      await device.takeShot('engine');
+      await device.runAction('Background for 5 s');
+      await device.takeShot('background');
+      await device.setChoice('Disk', 'full');
+      await device.press('Resume');
+      await device.takeShot('disk-full');
+    },
+  },
+  {
+    name: 'record-limit',
+    choices: { 'Recording starts at': 'nearLimit' },
+    async run(device) {
+      await startRecording(device);
+      await device.waitForText(/twelve percent/);
+      await device.takeShot();
+    },
+  },
+  {
+    name: 'record-killed',
+    async run(device) {
+      await startRecording(device);
+      await device.waitForText(/twelve percent of/);
+      await device.relaunch();
+      await device.takeShot('home');
+      await device.press(/Notes from the budget review/);
+      await device.press('Play recording');
+      await device.waitForText(/^0:0[1-9]$/);
+      await device.takeShot('editor');
+    },
+  },
+  {
+    name: 'playback',
+    isMain: true,
+    async run(device) {
+      await openMemo(device);
+      await device.press('Playback speed 1×');
+      await device.page.getByRole('slider').click({ position: { x: 40, y: 20 } });
+      await device.press('Play recording');
+      await device.takeShot('playing');
+      await device.press('Transcribe again');
+      await device.takeShot('replace');
+      await device.press('Replace text');
+      await device.takeShot('transcribing');
+    },
+  },
+  {
+    name: 'playback-failures',
+    choices: { 'Speech engine': 'fails' },
+    async run(device) {
+      await openMemo(device);
+      await transcribeAgain(device);
+      await device.takeShot('engine');
+      await device.setChoice('Speech permission', 'denied');
+      await transcribeAgain(device);
+      await device.takeShot('permission');
+      await device.runAction('Delete all audio files');
+      await device.dispatch({ type: 'lifecycle/libraryChanged' });
+      await device.takeShot('missing-file');
+    },
+  },
+];
