@@ -5,9 +5,10 @@ import { readItemSnapshot, readLibraryRecord } from '@/lib/archive/read-records'
 import { restoreArchive } from '@/lib/archive/restore-archive';
 import { listChatMessages, writeChatMessage } from '@/lib/chat/chat-messages';
 import type { Library } from '@/lib/library';
-import { MEDIA_DIRECTORY } from '@/lib/media/media-files';
+import { MEDIA_DIRECTORY, TEMPORARY_DIRECTORY } from '@/lib/media/media-files';
 
 import type { TestLibrary } from './create-test-library';
+import type { MemoryFileStore } from './fakes/memory-file-store';
 import { createPickedArchive } from './fakes/transfer-fakes';
 
 /** Returns the bytes of each part, and leaves no temporary file. */
@@ -77,4 +78,8 @@ export async function readLibraryState(library: TestLibrary) {
     changes: await library.database.query('SELECT * FROM record_changes ORDER BY kind, id'),
     paths: [...library.fileStore.files.keys()].sort(),
   };
+}
+
+export function listTemporaryPaths({ files }: MemoryFileStore): string[] {
+  return [...files.keys()].filter((path) => path.startsWith(`${TEMPORARY_DIRECTORY}/`));
 }

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { strToU8, zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
 import { editZipJson } from '../../../test/edit-zip';
 import type { Scene, SceneDevice } from '../scene';
@@ -9,30 +9,55 @@ import type { Scene, SceneDevice } from '../scene';
 const FIXTURE = readFileSync(path.join(__dirname, '../../../test/fixtures/export-v1.zip'));
 const LONG_FILE_NAME = `${'Copy of the export from my old work phone '.repeat(4)}(2).zip`;
 
+function createEditedRecord(): object {
+  const { content } = JSON.parse(strFromU8(unzipSync(FIXTURE)['data/items/00001.json']!));
+  return { content: { ...content, body: 'Receipts are due within 14 days.' } };
+}
+
 async function openFromSettings(device: SceneDevice, row: RegExp): Promise<void> {
   await device.press('Settings');
   await device.press(row);
 }
 
 async function chooseFile(device: SceneDevice, bytes: Uint8Array, name: string): Promise<void> {
-  const chooser = device.page.waitForEvent('filechooser');
-  await device.press(/^Choose (a|another) file$/);
-  await (await chooser).setFiles({ name, mimeType: 'application/zip', buffer: Buffer.from(bytes) });
+  const [chooser] = await Promise.all([
+    device.page.waitForEvent('filechooser'),
+    device.press(/^Choose (a|another) file$/),
+  ]);
+  await chooser.setFiles({ name, mimeType: 'application/zip', buffer: Buffer.from(bytes) });
 }
 
 async function saveExport(device: SceneDevice): Promise<Buffer> {
-  const download = device.page.waitForEvent('download');
-  await device.press('Save to a folder');
-  return readFileSync(await (await download).path());
+  await device.waitForText('Your export is ready');
+  const [download] = await Promise.all([
+    device.page.waitForEvent('download'),
+    device.press('Save to a folder'),
+  ]);
+  return readFileSync(await download.path());
 }
 
-/** Slows each write, so that a small library stays in progress for long enough to be seen. */
-function delayFileWrites({ page }: SceneDevice): Promise<void> {
-  return page.evaluate(`{
+/** Holds the fifth write until the returned function is called, so a task stays in progress. */
+async function pauseFileWrites({ page }: SceneDevice): Promise<() => Promise<void>> {
+  await page.evaluate(`{
     const { fileStore } = window.devSession.getRuntime().dependencies.library;
     const appendBytes = fileStore.appendBytes.bind(fileStore);
-    fileStore.appendBytes = (path, bytes) =>
-      new Promise((resolve) => setTimeout(resolve, 700)).then(() => appendBytes(path, bytes));
+    const resumed = new Promise((resolve) => (window.resumeFileWrites = resolve));
+    let writeCount = 0;
+    fileStore.appendBytes = async (path, bytes) => {
+      await (++writeCount < 5 ? new Promise((resolve) => setTimeout(resolve, 100)) : resumed);
+      return appendBytes(path, bytes);
+    };
+  }`);
+  return () => page.evaluate('window.resumeFileWrites()');
+}
+
+/** Makes each page image count as 600 MB without holding it, and each recording as lost. */
+async function simulateLargeLibrary({ page }: SceneDevice): Promise<void> {
+  await page.evaluate(`{
+    const { fileStore } = window.devSession.getRuntime().dependencies.library;
+    fileStore.getFreeBytes = async () => 64e9;
+    fileStore.getSize = async (path) => (path.endsWith('.jpg') ? 600e6 : null);
+    fileStore.readBytes = async () => new Uint8Array();
   }`);
 }
 
@@ -45,7 +70,7 @@ export const scenes: Scene[] = [
       await device.waitForText('This phone holds the only copy');
       await device.takeShot('home-notice');
       await device.press('Settings');
-      await device.page.getByText('Delete all data').scrollIntoViewIfNeeded();
+      await device.page.getByText('Terms', { exact: false }).scrollIntoViewIfNeeded();
       await device.takeShot('settings');
       await device.press(/^Export everything/);
       await device.takeShot('start');
@@ -75,26 +100,44 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'export-parts',
+    isMain: true,
+    hasSampleLibrary: true,
+    async run(device) {
+      await simulateLargeLibrary(device);
+      await openFromSettings(device, /^Export everything/);
+      await device.takeShot('start');
+      await device.press('Create export');
+      await device.press(/^Send .*part-1.* to another app$/);
+      await device.press("Yes, it's saved");
+      await device.takeShot('ready');
+      await device.press('Back');
+      await device.takeShot('confirm-leave');
+    },
+  },
+  {
     name: 'transfer-progress',
     hasSampleLibrary: true,
     async run(device) {
       await openFromSettings(device, /^Export everything/);
-      await delayFileWrites(device);
+      const resumeExport = await pauseFileWrites(device);
       await device.press('Create export');
-      await device.waitForText(/^[2-6]\d%$/);
+      await device.waitForText(/^[1-9]\d?%$/);
       await device.takeShot('export');
+      await resumeExport();
       const bytes = await saveExport(device);
 
       const newPhone = await device.openDevice('new-phone');
       await openFromSettings(newPhone, /^Restore from export/);
       await chooseFile(newPhone, bytes, 'Sheaf-2027-01-08-093200.zip');
-      await delayFileWrites(newPhone);
+      const resumeRestore = await pauseFileWrites(newPhone);
       await newPhone.press('Restore');
-      await newPhone.waitForText(/^[1-6]\d%$/);
+      await newPhone.waitForText(/^[1-9]\d?%$/);
       await newPhone.takeShot('restore');
       await newPhone.press('Back');
       await newPhone.takeShot('confirm-stop');
       await newPhone.press('Keep going');
+      await resumeRestore();
       await newPhone.press('Go to Home');
       await newPhone.takeShot('restored-home');
     },
@@ -121,6 +164,16 @@ export const scenes: Scene[] = [
       await device.press('Restore');
       await device.waitForText('Restore complete');
       await device.takeShot('complete');
+      await device.press('Back');
+      await device.press(/^Restore from export/);
+      await chooseFile(
+        device,
+        editZipJson(part, 'data/items/00001.json', createEditedRecord()),
+        'Sheaf.zip',
+      );
+      await device.press('Restore');
+      await device.waitForText('Both versions kept');
+      await device.takeShot('complete-conflict');
     },
   },
   {

@@ -7,6 +7,7 @@ import {
   exportBytes,
   exportParts,
   listItems,
+  listTemporaryPaths,
   readUserData,
   restoreBytes,
   seedAnswer,
@@ -23,10 +24,6 @@ let library: TestLibrary;
 beforeEach(async () => {
   library = await createTestLibrary({ getCurrentTime: () => CREATED_AT });
 });
-
-function listTemporaryPaths() {
-  return [...library.fileStore.files.keys()].filter((path) => path.startsWith('temporary/'));
-}
 
 async function seedScan(imageSize: number) {
   const id = await seedItem(library, { source: 'scan', pageTexts: ['Agenda'] });
@@ -190,5 +187,5 @@ it('leaves no file when it is cancelled after the first write', async () => {
   await expect(exportLibrary(library, { signal: controller.signal })).rejects.toMatchObject({
     code: 'cancelled',
   });
-  expect(listTemporaryPaths()).toEqual([]);
+  expect(listTemporaryPaths(library.fileStore)).toEqual([]);
 });

@@ -2,6 +2,7 @@ import { getMediaPaths } from '@/lib/items/item-content';
 import { readItemContent } from '@/lib/items/read-item';
 import { encodeWav } from '@/lib/recording/wav';
 
+import { listTemporaryPaths } from '../../../test/archive-helpers';
 import { createTestLibrary, type TestLibrary } from '../../../test/create-test-library';
 import { FakeShareService } from '../../../test/fakes/transfer-fakes';
 import { seedItem, type ItemSeed } from '../../../test/seed-item';
@@ -37,10 +38,6 @@ async function seedAndShare(type: ItemFileType, seed: ItemSeed, mediaFiles: Uint
   return { name, bytes: Buffer.from(bytes) };
 }
 
-function listTemporaryPaths() {
-  return [...library.fileStore.files.keys()].filter((path) => path.startsWith('temporary/'));
-}
-
 it('names the file after the title', async () => {
   const { name } = await seedAndShare('md', { title: 'Q3/Q4 plan' });
 
@@ -51,9 +48,9 @@ it('keeps the copy for the receiving app, and then deletes it', async () => {
   await seedAndShare('md', {});
 
   await jest.advanceTimersByTimeAsync(SHARED_FILE_LIFETIME_MS - 1);
-  expect(listTemporaryPaths()).toHaveLength(1);
+  expect(listTemporaryPaths(library.fileStore)).toHaveLength(1);
   await jest.advanceTimersByTimeAsync(1);
-  expect(listTemporaryPaths()).toEqual([]);
+  expect(listTemporaryPaths(library.fileStore)).toEqual([]);
 });
 
 describe('Markdown', () => {
@@ -132,7 +129,7 @@ describe('PDF', () => {
     const sharing = seedAndShare('pdf', { pageTexts: ['Whole', 'Damaged'] }, [largeImage]);
 
     await expect(sharing).rejects.toMatchObject({ code: 'pageUnreadable' });
-    expect(listTemporaryPaths()).toEqual([]);
+    expect(listTemporaryPaths(library.fileStore)).toEqual([]);
   });
 });
 

@@ -57,8 +57,10 @@ export function CreateExportStep({ onCreated }: CreateExportStepProps): ReactEle
       ? t('export.neverExported')
       : t('export.lastExport', { date: dayjs(lastExportAt).format('D MMM YYYY') });
 
+  // The key scrolls back to the top, where the progress and a failure are shown.
   return (
     <ScreenBody
+      key={String(isRunning)}
       footer={
         isRunning ? (
           <Button label={t('common.cancel')} variant="secondary" onPress={cancelTask} />

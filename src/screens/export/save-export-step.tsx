@@ -34,6 +34,13 @@ export function SaveExportStep({ result }: SaveExportStepProps): ReactElement {
   useLeaveConfirmation(isSaved ? null : t('export.confirmLeave', { returnObjects: true }));
   useAnnouncement(t(`export.${status}.title`));
 
+  function describePart({ size }: ExportPart, index: number): string {
+    const name = onlyPart
+      ? t('export.oneFile')
+      : t('export.part', { partNumber: index + 1, partCount: parts.length });
+    return `${name} · ${formatFileSize(size)}`;
+  }
+
   function renderPartControl({ path, name }: ExportPart): ReactElement | null {
     if (savedPaths.includes(path)) return <Icon name="checkCircle" color="success" />;
     if (onlyPart) return null;
@@ -59,17 +66,17 @@ export function SaveExportStep({ result }: SaveExportStepProps): ReactElement {
 
   return (
     <ScreenBody footer={footer}>
+      {error !== null && <Notice tone="danger" message={getErrorMessage(error)} />}
       <EmptyState
         illustration={<Logo width={88} />}
         title={t(`export.${status}.title`)}
         message={t(`export.${status}.message`, { count: parts.length })}
       />
-      {error !== null && <Notice tone="danger" message={getErrorMessage(error)} />}
       {missingFileCount > 0 && (
         <Notice icon="fileError" message={t('export.missingFiles', { count: missingFileCount })} />
       )}
-      {parts.map((part) => (
-        <FileCard key={part.path} title={part.name} details={formatFileSize(part.size)}>
+      {parts.map((part, index) => (
+        <FileCard key={part.path} title={describePart(part, index)} details={part.name}>
           {renderPartControl(part)}
         </FileCard>
       ))}

@@ -43,8 +43,9 @@ export function PreviewArchiveStep({
     </>
   );
 
+  // The key scrolls back to the top, where the progress and a failure are shown.
   return (
-    <ScreenBody footer={footer}>
+    <ScreenBody key={String(isRunning)} footer={footer}>
       {error !== null && (
         <Notice tone="danger" title={t('restore.failed')} message={getErrorMessage(error)} />
       )}

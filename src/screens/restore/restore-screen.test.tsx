@@ -1,0 +1,69 @@
+import { screen } from '@testing-library/react-native';
+import { strToU8 } from 'fflate';
+
+import { createAppRuntime } from '@/store/create-store';
+
+import { exportBytes, listItems, listTemporaryPaths } from '../../../test/archive-helpers';
+import { createTestLibrary } from '../../../test/create-test-library';
+import { createTestServices } from '../../../test/create-test-services';
+import { renderInStack } from '../../../test/render-in-stack';
+import { seedItem } from '../../../test/seed-item';
+import { RestoreScreen } from './restore-screen';
+
+async function createExport() {
+  const source = await createTestLibrary();
+  await seedItem(source, { source: 'scan', pageTexts: ['Receipts'] });
+  return exportBytes(source);
+}
+
+async function renderAndChooseFile(bytes: Uint8Array) {
+  const services = createTestServices();
+  services.archivePicker.pickedBytes = bytes;
+  const runtime = await createAppRuntime(services);
+  const { pressButton } = await renderInStack(runtime, RestoreScreen);
+  await pressButton('Choose a file');
+  return { pressButton, fileStore: services.fileStore, library: runtime.dependencies.library };
+}
+
+it('shows what the file holds before it adds anything', async () => {
+  const { library } = await renderAndChooseFile(await createExport());
+
+  expect(screen.getByText('Scan')).toBeOnTheScreen();
+  expect(await listItems(library)).toEqual([]);
+});
+
+it('deletes its copy of the file when the user leaves the preview', async () => {
+  const { pressButton, fileStore } = await renderAndChooseFile(await createExport());
+
+  await pressButton('Back');
+
+  expect(listTemporaryPaths(fileStore)).toEqual([]);
+});
+
+it('names the cause of a refusal', async () => {
+  await renderAndChooseFile(strToU8('Some notes'));
+
+  expect(screen.getByText("This isn't a Sheaf export")).toBeOnTheScreen();
+});
+
+it('names damage that is found only while restoring', async () => {
+  const bytes = Buffer.from(await createExport());
+  bytes.write('IMAGE', bytes.indexOf('image of'));
+  const { pressButton } = await renderAndChooseFile(bytes);
+
+  await pressButton('Restore');
+
+  expect(screen.getByText('This file is damaged')).toBeOnTheScreen();
+});
+
+it('restores the same file once space has been freed', async () => {
+  const { pressButton, fileStore } = await renderAndChooseFile(await createExport());
+  fileStore.freeBytes = 0;
+  await pressButton('Restore');
+  expect(screen.getByText('Nothing was restored')).toBeOnTheScreen();
+
+  fileStore.freeBytes = 1e9;
+  await pressButton('Restore');
+
+  expect(screen.getByText('Restore complete')).toBeOnTheScreen();
+});
