@@ -2,44 +2,48 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/button';
-import type { PageKey } from '@/lib/scan/page-rows';
+import type { Draft, DraftPage } from '@/lib/drafts/draft';
 import { useRetakePageMutation } from '@/store/scan-api';
 
 import { CameraPanel } from './camera-panel';
+import { PageStrip } from './page-strip';
 import { ShutterBar } from './shutter-bar';
 import type { CameraStatus } from './use-camera-status';
 import { useShutter } from './use-shutter';
 
 interface RetakeViewProps {
-  pageKey: PageKey;
-  pageNumber: number;
+  draft: Draft;
+  page: DraftPage;
   cameraStatus: CameraStatus;
+  onSelectPage(pageId: string): void;
   onClose(): void;
 }
 
 /** The page keeps its photo until the new one is stored. */
 export function RetakeView({
-  pageKey,
-  pageNumber,
+  draft,
+  page,
   cameraStatus,
+  onSelectPage,
   onClose,
 }: RetakeViewProps): ReactElement {
   const { t } = useTranslation();
   const [retakePage] = useRetakePageMutation();
   const shutter = useShutter(async (photoUri) => {
-    await retakePage({ ...pageKey, photoUri }).unwrap();
+    await retakePage({ draftId: draft.id, pageId: page.id, photoUri }).unwrap();
     onClose();
   });
 
   return (
     <>
       <CameraPanel
-        title={t('scan.retakeTitle', { number: pageNumber })}
+        title={t('scan.retakeTitle', { number: draft.pages.indexOf(page) + 1 })}
         backIcon="back"
         onBack={onClose}
         cameraStatus={cameraStatus}
         shutter={shutter}
       />
+      <PageStrip pages={draft.pages} selectedPageId={page.id} onSelectPage={onSelectPage} />
       <ShutterBar
         shutter={shutter}
         leading={

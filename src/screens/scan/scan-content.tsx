@@ -30,8 +30,7 @@ export function ScanContent({ draft }: { draft: Draft }): ReactElement {
   const cameraStatus = useCameraStatus();
   const importActions = useImportActions(draft, task);
   const [selection, setSelection] = useState<PageSelection | null>(null);
-  const selectedIndex = draft.pages.findIndex((page) => page.id === selection?.pageId);
-  const selectedPage = draft.pages[selectedIndex];
+  const selectedPage = draft.pages.find((page) => page.id === selection?.pageId);
 
   function reviewPage(pageId: string): void {
     setSelection({ pageId, isRetaking: false });
@@ -70,9 +69,10 @@ export function ScanContent({ draft }: { draft: Draft }): ReactElement {
   if (selectedPage && selection?.isRetaking) {
     return (
       <RetakeView
-        pageKey={{ draftId: draft.id, pageId: selectedPage.id }}
-        pageNumber={selectedIndex + 1}
+        draft={draft}
+        page={selectedPage}
         cameraStatus={cameraStatus}
+        onSelectPage={reviewPage}
         onClose={() => reviewPage(selectedPage.id)}
       />
     );

@@ -1,0 +1,104 @@
+import {
+  clearSharedPayloads,
+  getResolvedSharedPayloadsAsync,
+  getSharedPayloads,
+} from 'expo-sharing';
+
+import { deviceShareInbox } from './device-share-inbox';
+
+jest.mock('expo-sharing', () => ({
+  clearSharedPayloads: jest.fn(),
+  getResolvedSharedPayloadsAsync: jest.fn(),
+  getSharedPayloads: jest.fn(),
+}));
+
+const LINK = {
+  shareType: 'url',
+  value: 'https://example.com/agenda',
+  mimeType: 'text/plain',
+} as const;
+const IMAGE = {
+  shareType: 'image',
+  value: 'file:///group/board.jpg',
+  mimeType: 'image/jpeg',
+} as const;
+const UNRESOLVED = { contentUri: null, contentMimeType: null, originalName: null };
+
+const mockRawPayloads = jest.mocked(getSharedPayloads);
+const mockResolvedPayloads = getResolvedSharedPayloadsAsync as jest.Mock;
+
+beforeEach(() => jest.resetAllMocks());
+
+it('returns null for an empty inbox', async () => {
+  mockRawPayloads.mockReturnValue([]);
+
+  expect(await deviceShareInbox.readShare()).toBeNull();
+});
+
+it('returns a link as text and never resolves it', async () => {
+  mockRawPayloads.mockReturnValue([LINK, IMAGE]);
+
+  expect(await deviceShareInbox.readShare()).toMatchObject({
+    texts: [LINK.value],
+    files: [{ uri: IMAGE.value }],
+  });
+  expect(mockResolvedPayloads).not.toHaveBeenCalled();
+});
+
+it("returns the resolved copy of a Markdown file, which Android types as 'text'", async () => {
+  const payload = {
+    shareType: 'text',
+    value: 'content://mail/7',
+    mimeType: 'text/markdown',
+  } as const;
+  mockRawPayloads.mockReturnValue([payload]);
+  mockResolvedPayloads.mockResolvedValue([
+    {
+      ...payload,
+      contentUri: 'file:/cache/a.md',
+      contentMimeType: 'text/markdown',
+      originalName: 'a.md',
+    },
+  ]);
+
+  expect(await deviceShareInbox.readShare()).toMatchObject({
+    texts: [],
+    files: [{ uri: 'file:/cache/a.md', name: 'a.md', mimeType: 'text/markdown' }],
+  });
+});
+
+it('treats text that looks like a file URI as text', async () => {
+  const payload = { shareType: 'text', value: 'file:///notes.txt' } as const;
+  mockRawPayloads.mockReturnValue([payload]);
+  mockResolvedPayloads.mockResolvedValue([{ ...payload, ...UNRESOLVED }]);
+
+  expect(await deviceShareInbox.readShare()).toMatchObject({ texts: [payload.value], files: [] });
+});
+
+it('clears the inbox only on acknowledgement', async () => {
+  mockRawPayloads.mockReturnValue([LINK]);
+  const share = await deviceShareInbox.readShare();
+  expect(clearSharedPayloads).not.toHaveBeenCalled();
+
+  share!.acknowledge();
+
+  expect(clearSharedPayloads).toHaveBeenCalledTimes(1);
+});
+
+it('keeps a newer share when an older one is acknowledged', async () => {
+  mockRawPayloads.mockReturnValue([LINK]);
+  const share = await deviceShareInbox.readShare();
+  mockRawPayloads.mockReturnValue([IMAGE]);
+
+  share!.acknowledge();
+
+  expect(clearSharedPayloads).not.toHaveBeenCalled();
+});
+
+it('clears a share that cannot be resolved', async () => {
+  mockRawPayloads.mockReturnValue([IMAGE]);
+  mockResolvedPayloads.mockRejectedValue(new Error('Permission denial'));
+
+  await expect(deviceShareInbox.readShare()).rejects.toThrow('Permission denial');
+  expect(clearSharedPayloads).toHaveBeenCalledTimes(1);
+});

@@ -1,0 +1,233 @@
+import { screen } from '@testing-library/react-native';
+
+import { listDrafts } from '@/lib/drafts/list-drafts';
+import { readDraft } from '@/lib/drafts/draft-rows';
+
+import { createTestServices } from '../create-test-services';
+import { FIXED_ORGANISE_OUTPUT, FIXED_PAGE_TEXT } from '../fakes/fake-local-ai';
+import { createCachedFile, createCachedPhoto, readImageLabel } from '../fakes/scan-fakes';
+import { advanceTime, renderApp } from '../render-app';
+
+const DENIED_TITLE = "Sheaf can't use the camera";
+
+async function launchApp(options?: Parameters<typeof renderApp>[0]) {
+  const app = await renderApp(options);
+
+  async function press(name: string | RegExp) {
+    await app.user.press(await screen.findByRole('button', { name, disabled: false }));
+    await advanceTime();
+  }
+
+  async function loadPageLabels() {
+    const [entry] = await listDrafts(app.library.database);
+    const draft = await readDraft(app.library.database, entry!.id);
+    return draft!.pages.map((page) => readImageLabel(app.services.fileStore, page.imagePath));
+  }
+
+  return { ...app, press, loadPageLabels };
+}
+
+async function openScan({ photoCount = 0, camera = {} } = {}) {
+  const services = createTestServices();
+  Object.assign(services.camera, camera);
+  const app = await launchApp({ services });
+  await app.press('Scan');
+  for (let count = 0; count < photoCount; count++) await app.press('Take photo');
+  return app;
+}
+
+it('2. puts a scanned page in the body, and shows its summary, category and tags within 30 s', async () => {
+  const { press } = await openScan({ photoCount: 1 });
+
+  await press('Done · 1');
+  expect(await screen.findByLabelText('Text')).toHaveDisplayValue(FIXED_PAGE_TEXT);
+  await press('Save');
+  await advanceTime(29_000);
+
+  const { summary, category, tags } = FIXED_ORGANISE_OUTPUT;
+  for (const text of [summary, category, ...tags.map((tag) => `#${tag}`)]) {
+    expect(await screen.findByText(text)).toBeOnTheScreen();
+  }
+});
+
+it('11. explains a denied camera and opens Settings', async () => {
+  const { press, services } = await openScan({ camera: { permission: 'denied' } });
+
+  expect(await screen.findByText(DENIED_TITLE)).toBeOnTheScreen();
+  await press('Open Settings');
+
+  expect(services.systemSettings.openAppSettings).toHaveBeenCalledTimes(1);
+});
+
+describe('the camera', () => {
+  it('starts when the user returns with the permission granted', async () => {
+    const { services, changeLifecycle } = await openScan({ camera: { permission: 'denied' } });
+    await screen.findByText(DENIED_TITLE);
+
+    await changeLifecycle('background');
+    services.camera.permission = 'granted';
+    await changeLifecycle('active');
+
+    expect(
+      await screen.findByRole('button', { name: 'Take photo', disabled: false }),
+    ).toBeOnTheScreen();
+  });
+
+  it('says so when it fails to start', async () => {
+    await openScan({ camera: { isPresent: false } });
+
+    expect(await screen.findByText('No camera is available')).toBeOnTheScreen();
+  });
+
+  it('is off, with its torch, while the app is in the background', async () => {
+    const { services, press, changeLifecycle } = await openScan();
+    await press('Turn torch on');
+    expect(services.camera).toMatchObject({ isOn: true, isTorchOn: true });
+
+    await changeLifecycle('background');
+
+    expect(services.camera).toMatchObject({ isOn: false, isTorchOn: false });
+  });
+});
+
+describe('pages', () => {
+  it('are reordered, retaken and removed before Done', async () => {
+    const { press, loadPageLabels } = await openScan({ photoCount: 3 });
+
+    await press('Page 3');
+    await press('Earlier');
+    await press('Retake');
+    await press('Take photo');
+    await press('Back');
+    await press('Remove page 1');
+    await press('Remove');
+
+    expect(await loadPageLabels()).toEqual(['photo 4', 'photo 2']);
+  });
+
+  it('are offered again after a kill', async () => {
+    const { services, view } = await openScan({ photoCount: 3 });
+    view.unmount();
+
+    const { press } = await launchApp({ services });
+    await press(/3 pages/);
+
+    expect(await screen.findByRole('button', { name: 'Done · 3' })).toBeEnabled();
+  });
+
+  it('are deleted when the user closes and discards', async () => {
+    const { services, press } = await openScan({ photoCount: 1 });
+
+    await press('Close');
+    await press('Discard');
+
+    expect(await screen.findByRole('button', { name: 'New note' })).toBeOnTheScreen();
+    expect(services.fileStore.files.size).toBe(0);
+  });
+
+  it('stay on the screen when the disk is full', async () => {
+    const { services, press } = await openScan({ photoCount: 1 });
+    services.fileStore.freeBytes = 0;
+
+    await press('Take photo');
+
+    expect(await screen.findByText(/out of storage/)).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Done · 1' })).toBeEnabled();
+  });
+});
+
+describe('recognition', () => {
+  async function startWithFailedFirstPage() {
+    const app = await openScan({ photoCount: 2 });
+    jest
+      .spyOn(app.services.localAI, 'recognise')
+      .mockRejectedValueOnce(new Error('The engine failed'))
+      .mockImplementationOnce(() => new Promise((resolve) => setTimeout(resolve, 5_000, [])));
+    await app.press('Done · 2');
+    return app;
+  }
+
+  it('shows its progress and flags a failed page', async () => {
+    await startWithFailedFirstPage();
+
+    expect(
+      await screen.findByRole('progressbar', { name: 'Reading page 2 of 2' }),
+    ).toBeOnTheScreen();
+    expect(await screen.findByText(/No text could be read on page 1/)).toBeOnTheScreen();
+  });
+
+  it('returns to the pages on Cancel', async () => {
+    const { press } = await startWithFailedFirstPage();
+
+    await press('Cancel');
+    await advanceTime(5_000);
+
+    expect(await screen.findByRole('button', { name: 'Done · 2' })).toBeEnabled();
+  });
+});
+
+describe('import', () => {
+  it('works while the camera is denied, and names a file that fails', async () => {
+    const { services, press, loadPageLabels } = await openScan({
+      camera: { permission: 'denied' },
+    });
+    services.importPicker.selectedFiles = [
+      createCachedFile(services.fileStore, 'corrupt.jpg', 'not an image'),
+      createCachedPhoto(services.fileStore, 'board'),
+    ];
+
+    await press('Import from photos');
+
+    expect(await screen.findByText('corrupt.jpg')).toBeOnTheScreen();
+    expect(await screen.findByText(/This image is damaged/)).toBeOnTheScreen();
+    expect(await loadPageLabels()).toEqual(['board']);
+  });
+
+  it('opens a text file as a note', async () => {
+    const { services, press } = await openScan();
+    services.importPicker.selectedFiles = [createCachedFile(services.fileStore, 'a.md', 'Agenda')];
+
+    await press('Import');
+    await press(/^Files/);
+
+    expect(await screen.findByLabelText('Text')).toHaveDisplayValue('Agenda');
+  });
+});
+
+describe('a share from another app', () => {
+  it('survives the start-up clean-up and opens in the editor', async () => {
+    const services = createTestServices();
+    services.fileStore.externalFiles.set(
+      'shared://handout',
+      Buffer.from(JSON.stringify({ pageLabels: ['one'] })),
+    );
+    services.shareInbox.deliverShare({
+      files: [{ uri: 'shared://handout', name: 'Handout.pdf', mimeType: null }],
+    });
+
+    await launchApp({ services });
+
+    expect(await screen.findByLabelText('Text')).toHaveDisplayValue(FIXED_PAGE_TEXT);
+  });
+
+  it('waits for the unlock, and makes one draft of three deliveries', async () => {
+    const services = createTestServices();
+    services.authenticator.outcome = 'cancelled';
+    const { library, press, changeLifecycle } = await launchApp({
+      services,
+      settings: { lockEnabled: true },
+    });
+    const photo = createCachedPhoto(services.fileStore, 'board');
+
+    for (let count = 0; count < 3; count++) {
+      await changeLifecycle('background');
+      services.shareInbox.deliverShare({ files: [photo] });
+      await changeLifecycle('active');
+    }
+    expect(await listDrafts(library.database)).toEqual([]);
+    services.authenticator.outcome = 'succeeded';
+    await press('Retry');
+
+    expect(await listDrafts(library.database)).toMatchObject([{ pageCount: 1 }]);
+  });
+});
