@@ -1,12 +1,7 @@
 import type { SqlExecutor } from '@/lib/database/serialized-database';
 import { isItemDeleted } from '@/lib/items/delete-item';
 
-import {
-  loadLocalRecord,
-  markObjectSuperseded,
-  readStoredVersion,
-  storeRecordVersion,
-} from './local-records';
+import { loadLocalRecord, markObjectSuperseded, storeRecordVersion } from './local-records';
 import { deriveRecordObjectId } from './object-names';
 import { writeRecordData } from './record-data';
 import { resolveConflict } from './resolve-conflict';
@@ -46,9 +41,10 @@ export async function mergeRecord(
   const { winner, merged, conflictCopy } = local
     ? resolveConflict(local, remote)
     : { winner: remote, merged: remote, conflictCopy: null };
-  // A copy that has a version was made earlier, and may have been edited or deleted since.
+  // A copy that was made earlier may have been edited or deleted since.
   const isNewCopy =
-    conflictCopy !== null && !(await readStoredVersion(transaction, getRecordKey(conflictCopy)));
+    conflictCopy !== null &&
+    !(await loadLocalRecord(transaction, getRecordKey(conflictCopy), deviceId));
   const isChanged = winner === remote || isNewCopy;
   if (isChanged && !hasMedia) return { status: 'needsMedia' };
 

@@ -1,0 +1,227 @@
+import { screen } from '@testing-library/react-native';
+
+import { readRecoveryCode } from '@/lib/sync/cloud-copy';
+
+import { addDamagedObject, addNewerObject } from '../../dev/sync/cloud-faults';
+import { createTestServices } from '../create-test-services';
+import { createSyncServices, type MemoryCloud } from '../fakes/sync-fakes';
+import { advanceTime, renderApp } from '../render-app';
+import { setUpCloudCopy } from '../sync-device';
+
+const CODE_PATTERN = /^(\w{4} ){13}\w{4}$/;
+const CHANGE_DELAY_MS = 5_000;
+
+type RenderOptions = NonNullable<Parameters<typeof renderApp>[0]>;
+
+function createPhone(cloud: MemoryCloud) {
+  return { ...createTestServices(), ...createSyncServices(cloud) };
+}
+
+/** `press` and `toggle` act on the app that was rendered last. */
+async function launchApp(options: RenderOptions) {
+  const app = await renderApp(options);
+  async function pressControls(role: 'button' | 'switch', names: (string | RegExp)[]) {
+    for (const name of names) {
+      await app.user.press(await screen.findByRole(role, { name }));
+      await advanceTime();
+    }
+  }
+  return {
+    ...app,
+    press: (...names: (string | RegExp)[]) => pressControls('button', names),
+    toggle: (name: string) => pressControls('switch', [name]),
+    fill: (label: string, text: string) => app.user.paste(screen.getByLabelText(label), text),
+  };
+}
+
+/** Launches an app that has synced one item, and opens Settings. */
+async function launchSyncedApp() {
+  const cloud: MemoryCloud = new Map();
+  const services = createPhone(cloud);
+  const recoveryCode = await setUpCloudCopy(services);
+  const app = await launchApp({
+    services,
+    items: [{ title: 'Budget' }],
+    settings: { syncEnabled: true },
+  });
+  await app.press('Settings');
+  return { ...app, cloud, recoveryCode, cloudStorage: services.cloudStorage };
+}
+
+/** Launches an app without a key on a cloud that holds a copy, and opens the join step. */
+async function launchJoiningApp() {
+  const cloud: MemoryCloud = new Map();
+  await setUpCloudCopy(createSyncServices(cloud));
+  const app = await launchApp({ services: createPhone(cloud) });
+  await app.press('Settings', /^Cloud sync/, 'Set up sync');
+  return { ...app, cloud };
+}
+
+it('10. removes an item from one device after the other deletes it', async () => {
+  const cloud: MemoryCloud = new Map();
+  const items = [{ title: 'Fire drill', pageTexts: ['Exit map'] }, { title: 'Budget' }];
+  const deviceB = await launchApp({ services: createPhone(cloud), items });
+  await deviceB.press('Settings');
+  await deviceB.toggle('Cloud sync');
+  await deviceB.press('Set up sync');
+  const recoveryCode: string = screen.getByText(CODE_PATTERN).props.children;
+  await deviceB.toggle('I have saved this code');
+  await deviceB.press('Upload and turn on sync', 'Back', 'Back');
+
+  const deviceA = await launchApp({ services: createPhone(cloud) });
+  await deviceA.press('Settings', /^Cloud sync/, 'Set up sync');
+  await deviceA.fill('Recovery code', recoveryCode.toLowerCase());
+  await deviceA.press('Join and sync', 'Back', 'Back');
+  await deviceA.press(/Fire drill/, 'More actions', 'Delete', 'Delete item');
+  await advanceTime(CHANGE_DELAY_MS);
+  expect(deviceB.view.queryByText('Fire drill')).not.toBeNull();
+
+  await deviceB.changeLifecycle('active');
+  await advanceTime();
+
+  expect(deviceB.view.queryByText('Fire drill')).toBeNull();
+  expect(deviceB.view.queryByText('Budget')).not.toBeNull();
+  expect(deviceB.services.fileStore.files.size).toBe(0);
+});
+
+describe('joining', () => {
+  it('stays off and names the cause when the code has a typo', async () => {
+    const { fill, press, store } = await launchJoiningApp();
+
+    await fill('Recovery code', 'A'.repeat(56));
+    await press('Join and sync');
+
+    expect(screen.getByText(/That code has a typo/)).toBeOnTheScreen();
+    expect(store.getState().settings.syncEnabled).toBe(false);
+  });
+
+  it('erases the cloud copy and shows a new code when the old one is lost', async () => {
+    const { press, cloud } = await launchJoiningApp();
+
+    await press('I lost the code', 'Erase and start again');
+
+    expect(cloud.size).toBe(0);
+    expect(screen.getByText(CODE_PATTERN)).toBeOnTheScreen();
+  });
+});
+
+describe('while sync is on', () => {
+  it('shows the time of the last sync in Settings', async () => {
+    await launchSyncedApp();
+
+    await advanceTime(150_000);
+
+    expect(screen.getByText('Encrypted · synced 2 min ago')).toBeOnTheScreen();
+  });
+
+  it('waits while offline and then syncs by itself', async () => {
+    const { press, cloudStorage } = await launchSyncedApp();
+    cloudStorage.condition = 'offline';
+    await press(/^Cloud sync/, 'Sync now');
+    expect(screen.getByText('Waiting for a connection')).toBeOnTheScreen();
+
+    cloudStorage.condition = 'online';
+    await advanceTime(5_000);
+
+    expect(screen.getByText('Up to date')).toBeOnTheScreen();
+  });
+
+  it('reports damaged and newer objects, and repairs the damage', async () => {
+    const { press, cloudStorage } = await launchSyncedApp();
+    await addDamagedObject(cloudStorage);
+    await addNewerObject(cloudStorage);
+    await press(/^Cloud sync/, 'Sync now');
+    expect(screen.getByText('1 damaged file was skipped')).toBeOnTheScreen();
+
+    await press('Repair');
+
+    expect(screen.queryByText('1 damaged file was skipped')).toBeNull();
+    expect(screen.getByText('Update Sheaf')).toBeOnTheScreen();
+  });
+});
+
+describe('turning off', () => {
+  it('keeps the items and makes no further request', async () => {
+    const { toggle, press, changeLifecycle, cloudStorage } = await launchSyncedApp();
+    await toggle('Cloud sync');
+    const listObjects = jest.spyOn(cloudStorage, 'listObjects');
+
+    await press('Back');
+    await changeLifecycle('active');
+    await advanceTime(CHANGE_DELAY_MS);
+
+    expect(listObjects).not.toHaveBeenCalled();
+    expect(screen.getByText('Budget')).toBeOnTheScreen();
+  });
+
+  it('follows a missing account, and Home says why after a relaunch too', async () => {
+    const { view, services, changeLifecycle, cloudStorage } = await launchSyncedApp();
+    cloudStorage.account = 'none';
+    await changeLifecycle('active');
+    view.unmount();
+
+    const { store } = await launchApp({ services });
+
+    expect(store.getState().settings.syncEnabled).toBe(false);
+    expect(screen.getByText(/can't reach your iCloud account/)).toBeOnTheScreen();
+  });
+
+  it('follows an emptied cloud, which is filled again only after confirmation', async () => {
+    const { press, toggle, cloud } = await launchSyncedApp();
+    cloud.clear();
+    await press(/^Cloud sync/, 'Sync now');
+    expect(screen.getByText(/The cloud copy is no longer in iCloud/)).toBeOnTheScreen();
+    await press('Turn on sync');
+    expect(cloud.size).toBe(0);
+
+    await toggle('I have saved this code');
+    await press('Upload and turn on sync');
+
+    expect([...cloud.keys()]).toContainEqual(expect.stringMatching(/-r[0-9a-f]{32}-/));
+  });
+});
+
+describe('Delete all data', () => {
+  async function openRemovalSheet() {
+    const app = await launchSyncedApp();
+    await advanceTime(CHANGE_DELAY_MS);
+    await app.press('Delete all data');
+    await app.fill('Type DELETE to confirm', 'DELETE');
+    await app.press('Delete everything');
+    return app;
+  }
+
+  it('shows the code of a copy that is kept, and leaves that copy unchanged', async () => {
+    const { press, services, cloud, recoveryCode } = await openRemovalSheet();
+    const expectedPaths = [...cloud.keys()];
+    await press('Keep the cloud copy');
+    expect(screen.getByText(recoveryCode)).toBeOnTheScreen();
+
+    await press("I've saved it, delete all data");
+    await advanceTime(CHANGE_DELAY_MS);
+
+    expect([...cloud.keys()]).toEqual(expectedPaths);
+    expect(await readRecoveryCode(services)).toBeNull();
+  });
+
+  it('removes the cloud copy on request', async () => {
+    const { press, cloud } = await openRemovalSheet();
+
+    await press('Remove the cloud copy');
+    await advanceTime(CHANGE_DELAY_MS);
+
+    expect(cloud.size).toBe(0);
+  });
+
+  it('keeps the key and sync when the removal fails and the user cancels', async () => {
+    const { press, services, store, cloudStorage, recoveryCode } = await openRemovalSheet();
+    cloudStorage.condition = 'offline';
+    await press('Remove the cloud copy');
+    expect(screen.getByText(/You're offline/)).toBeOnTheScreen();
+
+    await press('Cancel');
+
+    expect(await readRecoveryCode(services)).toBe(recoveryCode);
+    expect(store.getState().settings.syncEnabled).toBe(true);
+  });
+});

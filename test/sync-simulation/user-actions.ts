@@ -1,0 +1,151 @@
+import { clearChatThread, writeChatMessage } from '@/lib/chat/chat-messages';
+import { readDraft } from '@/lib/drafts/draft-rows';
+import type { DraftFields } from '@/lib/drafts/draft';
+import { openEditDraft } from '@/lib/drafts/edit-drafts';
+import { deleteItem } from '@/lib/items/delete-item';
+import { clearConflictMark, setItemPinned } from '@/lib/items/update-item';
+import { readNextJob } from '@/lib/jobs/job-rows';
+import { deleteLabel, mergeLabel, renameLabel } from '@/lib/labels/edit-labels';
+import type { LabelKind } from '@/lib/labels/label';
+import { listLabels } from '@/lib/labels/list-labels';
+import type { Library } from '@/lib/library';
+import { requestOrganising } from '@/lib/organise/ai-status';
+import { runOrganiseJob } from '@/lib/organise/organise-item';
+import { EMPTY_WORK_PROFILE, saveWorkProfile } from '@/lib/profile/work-profile';
+import { SEGMENT_BYTE_COUNT } from '@/lib/sync/object-names';
+import { markRecordChanged } from '@/lib/sync/record-changes';
+import { getErrorCode } from '@/services/coded-error';
+
+import { saveStoredDraft, seedDraft } from '../seed-item';
+import { PLAINTEXT_PREFIX } from './ledger';
+import type { SimulatedDevice, World } from './simulated-device';
+
+type UserAction = (world: World, library: Library) => Promise<unknown>;
+type ItemAction = (world: World, library: Library, itemId: string) => Promise<unknown>;
+
+/** Few names, some with equal keys, so that devices collide on them. */
+const LABEL_NAMES = ['plan', 'Plan', 'follow up', 'follow-up', 'q3', 'travel', 'safety'];
+
+function pickLabelName({ random }: World): string {
+  return `${PLAINTEXT_PREFIX}-${random.pickValue(LABEL_NAMES)}`;
+}
+
+function createTagNames(world: World): string[] {
+  return [pickLabelName(world).toLowerCase()];
+}
+
+/** Prefers the oldest items, which every device has, so that edits collide. */
+function createItemAction(action: ItemAction): UserAction {
+  return async (world, library) => {
+    const rows = await library.database.query<{ id: string }>(
+      'SELECT id FROM items ORDER BY row_id',
+    );
+    const row = world.random.pickValue(world.random.getBoolean(0.5) ? rows.slice(0, 2) : rows);
+    if (row) await action(world, library, row.id);
+  };
+}
+
+function createEditAction(
+  getChanges: (world: World, fields: DraftFields) => Partial<DraftFields>,
+): UserAction {
+  return createItemAction(async (world, library, itemId) => {
+    const draftId = await openEditDraft(library, itemId);
+    const draft = await readDraft(library.database, draftId);
+    await saveStoredDraft(library, draftId, getChanges(world, draft!.fields));
+  });
+}
+
+export async function createItem(world: World, library: Library): Promise<void> {
+  const { random, ledger } = world;
+  const draftId = await seedDraft(library, {
+    title: ledger.createWord(),
+    body: ledger.createWord(),
+    pageTexts: Array(random.getInteger(3)).fill('page'),
+    clipDurationsSec: random.getBoolean(0.2) ? [5] : [],
+    ...(random.getBoolean(0.3) && { tagNames: createTagNames(world) }),
+  });
+  const { pages, clips } = (await readDraft(library.database, draftId))!;
+  for (const path of [
+    ...pages.map((page) => page.imagePath),
+    ...clips.map((clip) => clip.filePath),
+  ]) {
+    const byteCount = random.getBoolean(0.01) ? SEGMENT_BYTE_COUNT + 500 : 200;
+    ledger.mediaFiles.set(path, Buffer.alloc(byteCount, ledger.createWord()));
+    await library.fileStore.writeBytes(path, ledger.mediaFiles.get(path)!);
+  }
+  await saveStoredDraft(library, draftId);
+}
+
+async function runOrganiseJobs(world: World, library: Library): Promise<void> {
+  library.localAI.organise = async () =>
+    JSON.stringify({
+      summary: `${PLAINTEXT_PREFIX} summary ${world.random.getInteger(1_000)}`,
+      category: pickLabelName(world),
+      tags: [pickLabelName(world), pickLabelName(world)],
+    });
+  for (let count = 0; count < 3; count += 1) {
+    const job = await readNextJob(library.database, ['organise']);
+    if (job) await runOrganiseJob(library, job);
+  }
+}
+
+async function editLabel(world: World, library: Library): Promise<void> {
+  const { random } = world;
+  const kind: LabelKind = random.getBoolean(0.5) ? 'category' : 'tag';
+  const labels = await listLabels(library.database, kind);
+  const [label, target] = [random.pickValue(labels), random.pickValue(labels)];
+  if (!label || !target) return;
+  if (random.getBoolean(0.4)) await renameLabel(library, kind, label.id, pickLabelName(world));
+  else if (label === target) await deleteLabel(library, kind, label.id);
+  else await mergeLabel(library, kind, label.id, target.id);
+}
+
+function addChatMessage({ ledger }: World, library: Library): Promise<void> {
+  const [id, createdAt] = [library.createId(), library.getCurrentTime()];
+  const message = {
+    id,
+    createdAt,
+    text: ledger.createWord(),
+    isNotFound: false,
+    scopeItemId: null,
+  };
+  return library.database.runTransaction(async (transaction) => {
+    await writeChatMessage(transaction, { ...message, role: 'user', citations: [] });
+    await markRecordChanged(transaction, 'chatMessage', id, createdAt);
+  });
+}
+
+const WEIGHTED_ACTIONS: [number, UserAction][] = [
+  [5, createItem],
+  [9, createEditAction(({ ledger }, { body }) => ({ body: `${body} ${ledger.createWord()}` }))],
+  [2, createEditAction(({ ledger }) => ({ title: ledger.createWord() }))],
+  [2, createEditAction(({ ledger }) => ({ summary: ledger.createWord() }))],
+  [2, createEditAction((world) => ({ tagNames: createTagNames(world) }))],
+  [2, createEditAction((world) => ({ categoryName: pickLabelName(world) }))],
+  [4, createItemAction((_world, library, id) => deleteItem(library, id))],
+  [
+    2,
+    createItemAction(({ random }, library, id) =>
+      setItemPinned(library, id, random.getBoolean(0.6)),
+    ),
+  ],
+  [1, createItemAction((_world, library, id) => clearConflictMark(library, id))],
+  [1, createItemAction((_world, library, id) => requestOrganising(library, id))],
+  [6, runOrganiseJobs],
+  [5, editLabel],
+  [2, addChatMessage],
+  [1, (_world, library) => clearChatThread(library)],
+  [
+    1,
+    ({ ledger }, library) =>
+      saveWorkProfile(library, { ...EMPTY_WORK_PROFILE, role: ledger.createWord() }),
+  ],
+];
+
+export async function runUserAction(world: World, device: SimulatedDevice): Promise<void> {
+  const action = world.random.pickWeighted(WEIGHTED_ACTIONS);
+  await action(world, device.getUserLibrary()).catch((error: unknown) => {
+    // A running sync can delete the item that the user has just chosen.
+    if (getErrorCode(error) !== 'itemMissing') throw error;
+  });
+}
