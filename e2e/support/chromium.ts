@@ -8,7 +8,7 @@ import { CAMERA_PAGE_PATH } from '../fixtures/camera-page';
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 export function findChromium(): string {
-  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);
   const executablePath = EXECUTABLE_NAMES.flatMap((name) =>
     directories.map((directory) => path.join(directory, name)),
   ).find((candidate) => existsSync(candidate));
@@ -17,18 +17,16 @@ export function findChromium(): string {
 }
 
 /** A context that is not granted a permission is denied it. The camera shows `CAMERA_PAGE`. */
-export function createLaunchOptions({ hasCamera = true } = {}): LaunchOptions {
+export function createLaunchOptions(): LaunchOptions {
   return {
     executablePath: findChromium(),
     args: [
+      // Without a graphics card, emulating one costs more than drawing in software.
+      '--disable-gpu',
       '--deny-permission-prompts',
       '--autoplay-policy=no-user-gesture-required',
-      ...(hasCamera
-        ? [
-            '--use-fake-device-for-media-stream',
-            `--use-file-for-fake-video-capture=${CAMERA_PAGE_PATH}`,
-          ]
-        : ['--use-fake-device-for-media-stream=device-count=0']),
+      '--use-fake-device-for-media-stream',
+      `--use-file-for-fake-video-capture=${CAMERA_PAGE_PATH}`,
     ],
   };
 }
