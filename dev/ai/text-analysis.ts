@@ -3,8 +3,8 @@ import { stemmer } from 'stemmer';
 
 const STOP_WORDS = new Set([
   ...stopwords,
-  ...`also ask asked can get just know like long many may much must need needs next note noted notes
-    one per please said save saved say says still tell two will within`.split(/\s+/),
+  ...`also ask asked can get just know like long main many may much must need needs next note noted notes
+    one per please points said save saved say says still tell two will within`.split(/\s+/),
 ]);
 
 const sentenceSegmenter = new Intl.Segmenter('en', { granularity: 'sentence' });

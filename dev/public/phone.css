@@ -69,7 +69,7 @@ video {
   left: 9%;
   color: white;
   font:
-    600 min(15px, var(--top-inset) * 0.6) / var(--top-inset) system-ui,
+    min(16px, var(--top-inset) * 0.6) / var(--top-inset) HostGrotesk_600SemiBold,
     sans-serif;
 }
 
