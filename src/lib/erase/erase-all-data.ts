@@ -1,6 +1,7 @@
 import { truncateWriteAheadLog } from '@/lib/database/prepare-database';
 import { serializeDatabase, type SqlExecutor } from '@/lib/database/serialized-database';
 import { MEDIA_DIRECTORY, TEMPORARY_DIRECTORY } from '@/lib/media/media-files';
+import { DOWNLOAD_DIRECTORY } from '@/lib/sync/media-transfer';
 import { CodedError } from '@/services/coded-error';
 import type { Database } from '@/services/database';
 import type { KeyValueStore } from '@/services/key-value-store';
@@ -8,6 +9,8 @@ import type { Services } from '@/services/services';
 
 /** Present from the user's confirmation until the last step, so a launch after a kill finishes. */
 const ERASURE_REQUEST_KEY = 'erasureRequested';
+
+const CONTENT_DIRECTORIES = [MEDIA_DIRECTORY, DOWNLOAD_DIRECTORY, TEMPORARY_DIRECTORY];
 
 type ErasureServices = Pick<Services, 'openDatabase' | 'fileStore' | 'keyValueStore'>;
 
@@ -51,8 +54,7 @@ export async function eraseAllDataIfRequested(
 
   try {
     // Files go first, which makes room for the database's journal on a full disk.
-    await fileStore.deleteDirectory(MEDIA_DIRECTORY);
-    await fileStore.deleteDirectory(TEMPORARY_DIRECTORY);
+    for (const directory of CONTENT_DIRECTORIES) await fileStore.deleteDirectory(directory);
     await fileStore.clearCaches();
     await eraseDatabase(await openDatabase());
     for (const key of erasedKeys) await keyValueStore.removeItem(key);

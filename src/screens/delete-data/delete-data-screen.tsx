@@ -58,7 +58,7 @@ export function DeleteDataScreen(): ReactElement {
           />
         }
       >
-        <AppText role="heading" variant="display">
+        <AppText role="heading" variant="title">
           {t('deleteData.heading')}
         </AppText>
         <AppText color="textSecondary">{t('deleteData.message')}</AppText>

@@ -14,7 +14,7 @@ export function PageHeading({ overline, title, message }: PageHeadingProps): Rea
   return (
     <View style={styles.heading}>
       <AppText variant="overline">{overline}</AppText>
-      <AppText role="heading" variant="display">
+      <AppText role="heading" variant="display" style={styles.title}>
         {title}
       </AppText>
       <AppText color="textSecondary">{message}</AppText>
@@ -22,4 +22,4 @@ export function PageHeading({ overline, title, message }: PageHeadingProps): Rea
   );
 }
 
-const styles = StyleSheet.create({ heading: { gap: SPACING.sm } });
+const styles = StyleSheet.create({ heading: { gap: SPACING.sm }, title: { maxWidth: 330 } });

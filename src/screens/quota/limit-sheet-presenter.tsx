@@ -7,7 +7,7 @@ import { limitSheetClosed, selectIsLimitSheetOpen } from '@/store/quota/limit-sh
 
 import { LimitSheet } from './limit-sheet';
 
-/** Shows the limit sheet when `useQuestionGate` refuses a question. */
+/** Shows the limit sheet when `checkQuestionAllowed` refuses a question. */
 export function LimitSheetPresenter(): null {
   const dispatch = useAppDispatch();
   const { openSheet } = useOverlays();
