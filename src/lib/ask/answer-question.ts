@@ -6,7 +6,7 @@ import { markRecordChanged } from '@/lib/sync/record-changes';
 import { countCharacters } from '@/lib/text/length';
 import { CodedError } from '@/services/coded-error';
 
-import { readPreviousQuestion } from './follow-up';
+import { readPreviousQuestions } from './follow-up';
 import { generateAnswer, type GeneratedAnswer } from './generate-answer';
 import { findEvidence } from './retrieve-chunks';
 
@@ -58,20 +58,16 @@ async function findAnswer(
   }
 
   startStep('searching');
-  const previousQuestion = await readPreviousQuestion(library.database, question, scopeItemId);
-  let chunks = await findEvidence(
-    library,
-    `${previousQuestion ?? ''} ${question}`.trim(),
-    scopeItemId,
-  );
-  // A pronoun can also occur in a question on a new subject, which the previous one then dilutes.
-  if (chunks.length === 0 && previousQuestion !== null) {
-    chunks = await findEvidence(library, question, scopeItemId);
-  }
+  const previousQuestions = await readPreviousQuestions(library.database, question, scopeItemId);
+  const chunks = await findEvidence(library, [...previousQuestions, question], scopeItemId);
   if (chunks.length === 0) return null;
 
   startStep('answering');
-  return generateAnswer(library, { question, previousQuestion }, chunks);
+  return generateAnswer(
+    library,
+    { question, previousQuestion: previousQuestions.join(' ') },
+    chunks,
+  );
 }
 
 /** Cites each item once, at the sentence that is closest to the question and the answer. */

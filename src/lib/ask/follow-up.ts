@@ -25,15 +25,15 @@ export function isFollowUp(question: string): boolean {
 }
 
 /**
- * Returns the earlier questions that `question` follows up, oldest first and as one text, or null.
+ * Returns the earlier questions that `question` follows up, oldest first.
  * A question about another scope ends the chain.
  */
-export async function readPreviousQuestion(
+export async function readPreviousQuestions(
   executor: SqlExecutor,
   question: string,
   scopeItemId: string | null,
-): Promise<string | null> {
-  if (!isFollowUp(question)) return null;
+): Promise<string[]> {
+  if (!isFollowUp(question)) return [];
   const rows = await executor.query<{ text: string; scopeItemId: string | null }>(
     `SELECT text, scope_item_id AS scopeItemId FROM chat_messages WHERE role = 'user'
      ORDER BY created_at DESC, id DESC LIMIT ?`,
@@ -45,5 +45,5 @@ export async function readPreviousQuestion(
     chain.unshift(row.text);
     if (!isFollowUp(row.text)) break;
   }
-  return chain.length === 0 ? null : chain.join(' ');
+  return chain;
 }

@@ -64,7 +64,7 @@ function fitPassages(passages: readonly PromptPassage[], maxTokenCount: number):
 /** Returns null when the model finds no answer, or cites none of the passages that it was given. */
 export async function generateAnswer(
   { database, localAI }: Library,
-  { question, previousQuestion }: { question: string; previousQuestion: string | null },
+  { question, previousQuestion }: { question: string; previousQuestion: string },
   chunks: readonly ItemChunk[],
 ): Promise<GeneratedAnswer | null> {
   const context = {

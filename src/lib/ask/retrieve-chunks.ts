@@ -1,7 +1,7 @@
 import type { SqlExecutor } from '@/lib/database/serialized-database';
 import type { Library } from '@/lib/library';
 import { readChunks, type ItemChunk } from '@/lib/search/chunk-rows';
-import { listContentWords } from '@/lib/search/content-terms';
+import { listContentStems } from '@/lib/search/content-terms';
 import { embedQuery } from '@/lib/search/embed-query';
 import type { ItemFilters } from '@/lib/search/filters';
 import { findNearestChunks, scoreChunks, type ScoredChunk } from '@/lib/search/nearest-chunks';
@@ -10,7 +10,7 @@ import { CodedError } from '@/services/coded-error';
 import { findChunksByWords, getCoverage, scoreItemsByWords, weighStems } from './score-by-words';
 
 interface RetrievedChunk extends ItemChunk {
-  /** The higher of the chunk's cosine and its weighted share of the question's terms. */
+  /** The higher of the chunk's cosine and its weighted share of one question's terms. */
   relevance: number;
 }
 
@@ -26,6 +26,11 @@ const MAX_CHUNK_COUNT_PER_ITEM = 2;
 const NEAREST_CHUNK_COUNT = 20;
 const COSINE_WEIGHT = 0.3;
 const MIN_RELEVANCE = 0.3;
+
+/** A question made of these asks about an item as a whole. */
+const OVERVIEW_STEMS = new Set(
+  listContentStems('main key important points facts actions overview item document memo need know'),
+);
 
 /** Returns the cosines of the nearest chunks and of `chunkIds`. Without an embedder there are none. */
 async function scoreByMeaning(
@@ -96,23 +101,27 @@ function selectChunkIds(sortedCandidates: readonly Candidate[]): number[] {
   return [...preferredIds, ...surplusIds].slice(0, RETRIEVED_CHUNK_COUNT);
 }
 
-/** Returns the 8 best chunks for `text`, best first. */
+/** Returns the 8 best chunks for `questions` together, best first. */
 async function retrieveChunks(
   library: Library,
-  text: string,
+  questions: readonly string[],
   filters: ItemFilters,
 ): Promise<RetrievedChunk[]> {
   const { database } = library;
+  const text = questions.join(' ');
   const candidates = await findCandidates(library, text, filters);
   const itemRowIds = candidates.map((candidate) => candidate.itemRowId);
   const itemScores = await scoreItemsByWords(database, text, itemRowIds);
   const chunks = await readChunks(database, selectChunkIds(sortCandidates(candidates, itemScores)));
 
-  const weights = await weighStems(database, text);
+  const weightLists = await Promise.all(
+    questions.map((question) => weighStems(database, question)),
+  );
   return chunks.map((chunk) => {
     const cosine = candidates.find(({ chunkId }) => chunkId === chunk.id)?.cosine ?? 0;
-    const coverage = getCoverage(weights, `${chunk.title}. ${chunk.text}`);
-    return { ...chunk, relevance: Math.max(cosine, coverage) };
+    const stems = new Set(listContentStems(`${chunk.title}. ${chunk.text}`));
+    const coverages = weightLists.map((weights) => getCoverage(weights, stems));
+    return { ...chunk, relevance: Math.max(cosine, ...coverages) };
   });
 }
 
@@ -131,11 +140,12 @@ async function readOpeningChunks(executor: SqlExecutor, itemId: string): Promise
 
 /**
  * Returns the chunks to answer from, or none when no chunk reaches `MIN_RELEVANCE`.
+ * `questions` ends with the new question, after those that it follows up.
  * The caller holds `library.modelMutex`.
  */
 export async function findEvidence(
   library: Library,
-  text: string,
+  questions: readonly string[],
   scopeItemId: string | null,
 ): Promise<ItemChunk[]> {
   if (scopeItemId !== null) {
@@ -143,8 +153,9 @@ export async function findEvidence(
     if (openingChunks.length === 0) {
       throw new CodedError('itemMissing', `Item ${scopeItemId} does not exist`);
     }
-    if (listContentWords(text).length === 0) return openingChunks;
+    const stems = listContentStems(questions.at(-1) ?? '');
+    if (stems.every((stem) => OVERVIEW_STEMS.has(stem))) return openingChunks;
   }
-  const chunks = await retrieveChunks(library, text, { itemId: scopeItemId ?? undefined });
+  const chunks = await retrieveChunks(library, questions, { itemId: scopeItemId ?? undefined });
   return chunks.some(({ relevance }) => relevance >= MIN_RELEVANCE) ? chunks : [];
 }

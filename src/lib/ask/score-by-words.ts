@@ -12,6 +12,8 @@ export interface WordMatch {
 }
 
 const CANDIDATE_COUNT = 100;
+/** Japanese writes its grammar in hiragana, so such bigrams play the part of stop words. */
+const HIRAGANA = /[\u3041-\u3096]/;
 
 /** Matches any term, and scores again each two that are adjacent, as a phrase. */
 function createExpression(terms: readonly string[]): string {
@@ -67,12 +69,15 @@ export interface StemWeight {
   chunkCount: number;
 }
 
+/** Returns the distinct stems that name the subject of `text`. */
 export async function weighStems(executor: SqlExecutor, text: string): Promise<StemWeight[]> {
+  const stems = [...new Set(listContentStems(text))];
+  const subjectStems = stems.filter((stem) => !HIRAGANA.test(stem));
   const rows = await executor.query<{ stem: string; chunkCount: number; totalCount: number }>(
     `SELECT value AS stem, (SELECT count(*) FROM chunks) AS totalCount,
        (SELECT count(*) FROM chunk_index WHERE chunk_index MATCH '"' || value || '"') AS chunkCount
      FROM json_each(?)`,
-    [JSON.stringify([...new Set(listContentStems(text))])],
+    [JSON.stringify(subjectStems.length > 0 ? subjectStems : stems)],
   );
   return rows.map(({ stem, chunkCount, totalCount }) => ({
     stem,
@@ -81,9 +86,8 @@ export async function weighStems(executor: SqlExecutor, text: string): Promise<S
   }));
 }
 
-/** Returns the weighted share of the stems that `text` contains, in 0..1. */
-export function getCoverage(weights: readonly StemWeight[], text: string): number {
-  const stems = new Set(listContentStems(text));
+/** Returns the weighted share of the stems that are in `stems`, in 0..1. */
+export function getCoverage(weights: readonly StemWeight[], stems: ReadonlySet<string>): number {
   let totalWeight = 0;
   let coveredWeight = 0;
   for (const { stem, weight } of weights) {

@@ -26,6 +26,10 @@ function findPhrase(tokens: readonly Token[], terms: string[], isPrefix: boolean
   return ranges;
 }
 
+function findClause(tokens: readonly Token[], { phrases, isPrefix }: Clause): TextRange[] {
+  return phrases.flatMap((terms) => findPhrase(tokens, terms, isPrefix));
+}
+
 function mergeRanges(ranges: TextRange[]): TextRange[] {
   const merged: TextRange[] = [];
   for (const range of ranges.sort((left, right) => left.start - right.start)) {
@@ -47,16 +51,14 @@ export function findMatches(text: string, clauses: readonly Clause[]): Matches {
   if (possibleClauses.length === 0) return { ranges: [], clauseCount: 0 };
 
   const { main, alternatives } = listReadings(foldedText);
-  const rangesByClause = possibleClauses.map(({ phrases, isPrefix }) =>
-    phrases.flatMap((terms) => {
-      const mainRanges = findPhrase(main, terms, isPrefix);
-      // `help` marks only its part of `help-desk`, although it also starts `helpdesk`.
-      const otherRanges = alternatives
-        .flatMap((tokens) => findPhrase(tokens, terms, isPrefix))
-        .filter(({ start }) => !mainRanges.some((range) => range.start === start));
-      return [...mainRanges, ...otherRanges];
-    }),
-  );
+  const rangesByClause = possibleClauses.map((clause) => {
+    const mainRanges = findClause(main, clause);
+    // `help` marks only its part of `help-desk`, although it also starts `helpdesk`.
+    const otherRanges = alternatives
+      .flatMap((tokens) => findClause(tokens, clause))
+      .filter(({ start }) => !mainRanges.some((range) => range.start === start));
+    return [...mainRanges, ...otherRanges];
+  });
   return {
     ranges: mergeRanges(unfoldRanges(text, rangesByClause.flat())),
     clauseCount: rangesByClause.filter((ranges) => ranges.length > 0).length,
