@@ -1,4 +1,4 @@
-import { act, render, userEvent } from '@testing-library/react-native';
+import { act, render, screen, userEvent } from '@testing-library/react-native';
 
 import { App } from '@/app';
 import { openLibrary } from '@/lib/library';
@@ -25,6 +25,13 @@ export async function advanceTime(durationMs = SETTLE_DURATION_MS): Promise<void
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
+/** React renders when `act` ends, and a screen's effects then load data that renders again. */
+export async function waitForScreen(): Promise<void> {
+  await advanceTime(0);
+  await advanceTime();
+  await advanceTime();
+}
+
 /** Launches the whole app on fakes, real SQLite and Jest's fake clock. */
 export async function renderApp({
   services = createTestServices(),
@@ -44,9 +51,20 @@ export async function renderApp({
   await advanceTime();
   const [{ store, dependencies }] = onReady.mock.calls[0]!;
 
+  const user = userEvent.setup({ advanceTimers: jest.advanceTimersByTimeAsync });
+
   return {
     view,
-    user: userEvent.setup({ advanceTimers: jest.advanceTimersByTimeAsync }),
+    user,
+    async press(name: string | RegExp, role = 'button') {
+      await user.press(screen.getByRole(role, { name }));
+      await waitForScreen();
+    },
+    /** Replaces the text of the input that has `label`. */
+    async fill(label: string, text: string) {
+      await user.paste(screen.getByLabelText(label), text);
+      await waitForScreen();
+    },
     services,
     store,
     library: dependencies.library,

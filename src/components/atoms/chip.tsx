@@ -19,16 +19,18 @@ interface ChipProps {
   onPress(): void;
   accessibilityLabel?: string;
   tone?: keyof typeof TONES;
+  isSmall?: boolean;
   icon?: IconName;
   trailingIcon?: IconName;
 }
 
-/** Draws 32 pt high inside a 44 pt target, so rows of chips need no vertical gap. */
+/** Draws inside a 44 pt target, so rows of chips need no vertical gap. */
 export function Chip({
   label,
   onPress,
   accessibilityLabel = label,
   tone = 'surface',
+  isSmall = false,
   icon,
   trailingIcon,
 }: ChipProps): ReactElement {
@@ -37,9 +39,16 @@ export function Chip({
 
   return (
     <Touchable aria-label={accessibilityLabel} onPress={() => onPress()} style={styles.target}>
-      <View style={[styles.chip, { backgroundColor: colors[background] }]}>
-        {icon && <Icon name={icon} size={16} color={foreground} />}
-        <AppText variant="label" color={foreground} numberOfLines={1} style={styles.label}>
+      <View
+        style={[styles.chip, isSmall && styles.smallChip, { backgroundColor: colors[background] }]}
+      >
+        {icon && <Icon name={icon} size={isSmall ? 13 : 16} color={foreground} />}
+        <AppText
+          variant={isSmall ? 'caption' : 'label'}
+          color={foreground}
+          numberOfLines={1}
+          style={styles.label}
+        >
           {label}
         </AppText>
         {trailingIcon && <Icon name={trailingIcon} size={14} color={foreground} />}
@@ -63,6 +72,12 @@ const styles = StyleSheet.create({
     gap: 6,
     paddingHorizontal: SPACING.md,
     borderRadius: RADII.tile,
+  },
+  smallChip: {
+    minHeight: 26,
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.sm,
+    borderRadius: RADII.chip,
   },
   label: { flexShrink: 1 },
 });

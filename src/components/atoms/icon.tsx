@@ -33,7 +33,7 @@ import { Fingerprint } from 'reicon-react-native/icons/Fingerprint';
 import { Folder } from 'reicon-react-native/icons/Folder';
 import { Gallery } from 'reicon-react-native/icons/Gallery';
 import { Globe } from 'reicon-react-native/icons/Globe';
-import { Home } from 'reicon-react-native/icons/Home';
+import { Home6 } from 'reicon-react-native/icons/Home6';
 import { Infinite } from 'reicon-react-native/icons/Infinite';
 import { InfoCircle } from 'reicon-react-native/icons/InfoCircle';
 import { Key } from 'reicon-react-native/icons/Key';
@@ -49,18 +49,18 @@ import { Pen } from 'reicon-react-native/icons/Pen';
 import { PinTack } from 'reicon-react-native/icons/PinTack';
 import { Play } from 'reicon-react-native/icons/Play';
 import { Plus } from 'reicon-react-native/icons/Plus';
-import { Refresh } from 'reicon-react-native/icons/Refresh';
+import { ArrowRotate } from 'reicon-react-native/icons/ArrowRotate';
 import { RotateLeft2 } from 'reicon-react-native/icons/RotateLeft2';
 import { RotateRight2 } from 'reicon-react-native/icons/RotateRight2';
 import { Scan2 } from 'reicon-react-native/icons/Scan2';
 import { Search } from 'reicon-react-native/icons/Search';
-import { Settings } from 'reicon-react-native/icons/Settings';
+import { Gear } from 'reicon-react-native/icons/Gear';
 import { ShieldCheck } from 'reicon-react-native/icons/ShieldCheck';
 import { Sparkles } from 'reicon-react-native/icons/Sparkles';
 import { Stop } from 'reicon-react-native/icons/Stop';
 import { Tag } from 'reicon-react-native/icons/Tag';
-import { Trash } from 'reicon-react-native/icons/Trash';
-import { Upload } from 'reicon-react-native/icons/Upload';
+import { Trash5 } from 'reicon-react-native/icons/Trash5';
+import { Export } from 'reicon-react-native/icons/Export';
 import { WifiOff } from 'reicon-react-native/icons/WifiOff';
 import { X } from 'reicon-react-native/icons/X';
 
@@ -91,15 +91,15 @@ const ICONS = {
   cloudCheck: CloudCheck,
   cloudOff: CloudX,
   copy: Copy,
-  delete: Trash,
+  delete: Trash5,
   document: FileText,
   download: Download,
   edit: Pen,
-  export: Upload,
+  export: Export,
   faceId: FaceScanSquare,
   fileError: FileError,
   fingerprint: Fingerprint,
-  home: Home,
+  home: Home6,
   image: Gallery,
   info: InfoCircle,
   infinite: Infinite,
@@ -119,14 +119,14 @@ const ICONS = {
   play: Play,
   premium: Crown,
   profile: Briefcase,
-  refresh: Refresh,
+  refresh: ArrowRotate,
   rotateLeft: RotateLeft2,
   rotateRight: RotateRight2,
   scan: Scan2,
   search: Search,
   send: ArrowUp,
-  settings: Settings,
-  share: Upload,
+  settings: Gear,
+  share: Export,
   shield: ShieldCheck,
   stop: Stop,
   tag: Tag,

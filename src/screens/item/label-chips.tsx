@@ -8,45 +8,46 @@ import type { ItemDetail } from '@/lib/items/item-detail';
 import { formatLabelName } from '@/lib/labels/label-names';
 import type { TabRoutes } from '@/navigation/routes';
 
-/** The item's category and tags. A sparkle marks each one that AI chose and the user has not edited. */
-export function LabelChips({ item }: { item: ItemDetail }): ReactElement {
+/** The item's category and tags. A sparkle marks what AI chose, until the user edits it. */
+export function LabelChips({
+  item: { category, tags, edits },
+}: {
+  item: ItemDetail;
+}): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { category, tags, edits } = item;
+  const categoryName = category?.name ?? t('labels.uncategorised');
+  const isCategoryFromAI = category !== null && edits.category === undefined;
+  const areTagsFromAI = tags.length > 0 && edits.tags === undefined;
 
-  function renderChip(
-    label: string,
-    isFromAI: boolean,
-    params: NonNullable<TabRoutes['Search']>,
-  ): ReactElement {
-    const isTag = params.tagId !== undefined;
-    return (
-      <Chip
-        key={params.tagId}
-        label={label}
-        accessibilityLabel={isFromAI ? t('item.chosenByAI', { label }) : label}
-        tone={isTag ? 'recessed' : 'surface'}
-        icon={isTag ? undefined : 'category'}
-        trailingIcon={isFromAI ? 'ai' : undefined}
-        onPress={() =>
-          navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Search', params }))
-        }
-      />
-    );
+  function openSearch(params: TabRoutes['Search']): void {
+    navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Search', params }));
   }
 
   return (
     <ChipRow>
-      {renderChip(
-        category?.name ?? t('labels.uncategorised'),
-        category !== null && edits.category === undefined,
-        {
-          categoryId: category?.id ?? null,
-        },
-      )}
-      {tags.map(({ tag }) =>
-        renderChip(formatLabelName('tag', tag.name), edits.tags === undefined, { tagId: tag.id }),
-      )}
+      <Chip
+        label={categoryName}
+        accessibilityLabel={
+          isCategoryFromAI ? t('item.chosenByAI', { label: categoryName }) : categoryName
+        }
+        icon={isCategoryFromAI ? 'ai' : 'category'}
+        onPress={() => openSearch({ categoryId: category?.id ?? null })}
+      />
+      {tags.map(({ tag }, index) => {
+        const label = formatLabelName('tag', tag.name);
+        return (
+          <Chip
+            key={tag.id}
+            tone="recessed"
+            isSmall
+            label={label}
+            accessibilityLabel={areTagsFromAI ? t('item.chosenByAI', { label }) : label}
+            icon={areTagsFromAI && index === 0 ? 'ai' : undefined}
+            onPress={() => openSearch({ tagId: tag.id })}
+          />
+        );
+      })}
     </ChipRow>
   );
 }

@@ -1,0 +1,185 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { CodedError } from '@/services/coded-error';
+
+import { advanceTime, renderApp, waitForScreen } from '../render-app';
+
+const MEMO = {
+  source: 'voice',
+  title: 'Monday memo',
+  body: 'Call the printer company. The budget review moved to Friday.',
+  clipDurationsSec: [20],
+  categoryName: 'Finance',
+};
+const NOTE = {
+  title: 'Lunch',
+  body: 'Menu du café on the third floor.',
+  createdAt: Date.UTC(2020, 0, 1),
+};
+const QUESTION = 'What did I note about the budget?';
+
+async function launchApp(tabName) {
+  const app = await renderApp({ items: [MEMO, NOTE] });
+  await app.waitForIdleQueue();
+  if (tabName) await app.press(tabName, 'tab');
+  return app;
+}
+
+async function askQuestion({ fill, press }, question = QUESTION) {
+  await fill('Ask a question', question);
+  await press('Send question');
+}
+
+function getResultTitles() {
+  return screen.getByTestId('search-results').props.data.map((hit) => hit.item.title);
+}
+
+it('12. cites the memo that mentions the budget review, and opens it from the citation', async () => {
+  const { press, fill } = await launchApp();
+  await fill('Ask about anything you saved', QUESTION);
+  await press('Send question');
+
+  await press(/^Source 1: Monday memo/);
+
+  expect(screen.getByRole('heading', { name: 'Monday memo' })).toBeOnTheScreen();
+  expect(screen.getByTestId('highlight')).toHaveTextContent('The budget review moved to Friday.');
+});
+
+describe('Search', () => {
+  it('highlights the original spelling of a match', async () => {
+    const { fill } = await launchApp('Search');
+    await fill('Search your items', 'cafe');
+    expect(screen.getByTestId('highlight')).toHaveTextContent('café');
+  });
+
+  it('searches only once typing has paused', async () => {
+    await launchApp('Search');
+    fireEvent.changeText(screen.getByLabelText('Search your items'), 'cafe');
+    await advanceTime(100);
+    expect(getResultTitles()).toEqual(['Monday memo', 'Lunch']);
+  });
+
+  it('offers Meaning when no keyword matches', async () => {
+    const { fill, press } = await launchApp('Search');
+    await fill('Search your items', 'budget forecast');
+    expect(screen.getByText('No matches.')).toBeOnTheScreen();
+
+    await press('Search by meaning');
+
+    expect(getResultTitles()[0]).toBe('Monday memo');
+  });
+
+  it.each([
+    ['Source', 'Note', 'Lunch'],
+    ['Date', 'Past week', 'Monday memo'],
+    ['Category', /^Finance/, 'Monday memo'],
+  ])('browses by %s with an empty query', async (filterName, optionName, expectedTitle) => {
+    const { press } = await launchApp('Search');
+    await press(filterName);
+    await press(optionName);
+    expect(getResultTitles()).toEqual([expectedTitle]);
+  });
+
+  it('lists the items of a category that is pressed on an item', async () => {
+    const { press } = await launchApp();
+    await press(/^Monday memo/);
+    await press('Finance');
+    expect(getResultTitles()).toEqual(['Monday memo']);
+  });
+});
+
+describe('Ask', () => {
+  it('offers keyword search, at no cost, when nothing is found', async () => {
+    const app = await launchApp('Ask');
+    await askQuestion(app, 'When is the eclipse?');
+    expect(screen.getByText("I couldn't find this in your saved items.")).toBeOnTheScreen();
+    expect(screen.getByText('5 of 5 left today')).toBeOnTheScreen();
+
+    await app.press('Search by keyword');
+
+    expect(screen.getByLabelText('Search your items')).toHaveDisplayValue('eclipse');
+  });
+
+  it('spends one question on a double tap', async () => {
+    const { fill } = await launchApp('Ask');
+    await fill('Ask a question', QUESTION);
+
+    const button = screen.getByRole('button', { name: 'Send question' });
+    await act(async () => {
+      fireEvent.press(button);
+      fireEvent.press(button);
+    });
+    await waitForScreen();
+
+    expect(screen.getByText('4 of 5 left today')).toBeOnTheScreen();
+  });
+
+  it('spends nothing on a question that is cancelled', async () => {
+    const app = await launchApp('Ask');
+    const answer = app.services.localAI.answerQuestion;
+    app.services.localAI.answerQuestion = (request) =>
+      new Promise((resolve) => setTimeout(() => resolve(answer(request)), 5_000));
+    await askQuestion(app);
+
+    await app.press('Cancel');
+    await advanceTime(5_000);
+
+    expect(screen.getByText('5 of 5 left today')).toBeOnTheScreen();
+  });
+
+  it('answers on a retry after the model was busy', async () => {
+    const app = await launchApp('Ask');
+    jest
+      .spyOn(app.services.localAI, 'answerQuestion')
+      .mockRejectedValueOnce(new CodedError('modelBusy', 'busy'));
+    await askQuestion(app);
+
+    await app.press('Try again');
+
+    expect(screen.getByText('1 source')).toBeOnTheScreen();
+  });
+
+  it('answers only from the item that it was opened for', async () => {
+    const app = await launchApp();
+    await app.press(/^Lunch/);
+    await app.press('More actions');
+    await app.press('Ask about this item');
+
+    await askQuestion(app);
+
+    expect(screen.getByText('About “Lunch”')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /^Source 1: Monday memo/ })).toBeNull();
+  });
+
+  it('says that a cited item was deleted', async () => {
+    const app = await launchApp('Ask');
+    await askQuestion(app);
+    await app.press(/^Source 1/);
+
+    await app.press('More actions');
+    await app.press('Delete');
+    await app.press('Delete item');
+
+    expect(screen.getByText('This item was deleted.')).toBeOnTheScreen();
+  });
+
+  it('shows suggestions again after the conversation is cleared', async () => {
+    const app = await launchApp('Ask');
+    await askQuestion(app);
+
+    await app.press('Clear conversation');
+    await app.press('Clear');
+
+    expect(screen.getByText('Try asking')).toBeOnTheScreen();
+  });
+
+  it('links to keyword search while AI is unavailable', async () => {
+    const { services, changeLifecycle, press } = await launchApp('Ask');
+    services.localAI.availability = { isAvailable: false, reason: 'disabledInSystemSettings' };
+    await changeLifecycle('active');
+
+    await press('Search by keyword');
+
+    expect(screen.getByLabelText('Search your items')).toBeOnTheScreen();
+  });
+});
