@@ -51,7 +51,7 @@ export async function renderApp({
   await advanceTime();
   const [{ store, dependencies }] = onReady.mock.calls[0]!;
 
-  const user = userEvent.setup({ advanceTimers: jest.advanceTimersByTimeAsync });
+  const user = userEvent.setup({ advanceTimers: advanceTime });
 
   return {
     view,
