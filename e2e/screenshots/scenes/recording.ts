@@ -35,7 +35,7 @@ export const scenes: Scene[] = [
       await device.press('Pause');
       await device.takeShot('paused');
       await device.press('Resume');
-      await device.waitForText(/Facilities will quote/);
+      await device.waitForText(/Book room/);
       await device.runAction('Receive a call');
       await device.waitForText(/A call or another app/);
       await device.takeShot('call');
@@ -117,10 +117,11 @@ export const scenes: Scene[] = [
     name: 'record-killed',
     async run(device) {
       await startRecording(device);
-      await device.waitForText(/twelve percent of/);
+      await device.waitForText(/send Finance/);
       await device.relaunch();
+      await device.waitForText(/^0:\d\d · /);
       await device.takeShot('home');
-      await device.press(/Notes from the budget review/);
+      await device.press(/Notes from the/);
       await device.press('Play recording');
       await device.waitForText(/^0:0[1-9]$/);
       await device.takeShot('editor');

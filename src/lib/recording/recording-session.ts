@@ -1,3 +1,5 @@
+import { Mutex } from 'async-mutex';
+
 import type { Draft } from '@/lib/drafts/draft';
 import { updateDraftFields } from '@/lib/drafts/edit-drafts';
 import type { Library } from '@/lib/library';
@@ -41,6 +43,7 @@ export class RecordingSession {
   private readonly draftId: string;
   private readonly listeners = new Set<() => void>();
   private readonly unfinishedPaths = new Set<string>();
+  private readonly transcriptMutex = new Mutex();
   private state: RecordingState;
   private language = '';
   private storedText: string;
@@ -206,11 +209,14 @@ export class RecordingSession {
     await this.requireFreeSpace();
   }
 
-  private async storeTranscript(): Promise<void> {
-    const body = getTranscriptText(this.state.transcript);
-    if (body === this.storedText) return;
-    await updateDraftFields(this.library, this.draftId, { body });
-    this.storedText = body;
+  /** Reads the text when its turn comes, so a slow disk builds no backlog of outdated writes. */
+  private storeTranscript(): Promise<void> {
+    return this.transcriptMutex.runExclusive(async () => {
+      const body = getTranscriptText(this.state.transcript);
+      if (body === this.storedText) return;
+      await updateDraftFields(this.library, this.draftId, { body });
+      this.storedText = body;
+    });
   }
 
   /** The native recognisers ignore write errors, so a full disk must be detected in advance. */

@@ -11,7 +11,7 @@ const FOLLOW_DISTANCE = 48;
 interface LiveTranscriptProps {
   transcript: Transcript;
   /** Shown until the first word arrives. */
-  hint: string;
+  hint: string | null;
   /** Notices. They follow the last word, so that they scroll into view at any text size. */
   children: ReactNode;
 }
@@ -50,7 +50,7 @@ export function LiveTranscript({ transcript, hint, children }: LiveTranscriptPro
         </AppText>
       )}
       {children}
-      {!hasWords && (
+      {!hasWords && hint && (
         <AppText color="textSecondary" style={styles.text}>
           {hint}
         </AppText>

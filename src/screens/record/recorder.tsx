@@ -12,7 +12,11 @@ import { useAction } from '@/hooks/use-action';
 import { useLeaveDraft } from '@/hooks/use-leave-draft';
 import { useOverlays } from '@/hooks/use-overlays';
 import type { Draft } from '@/lib/drafts/draft';
-import { getRecordingPhase } from '@/lib/recording/recording-state';
+import {
+  getRecordingPhase,
+  type RecordingPhase,
+  type RecordingState,
+} from '@/lib/recording/recording-state';
 import { useGetSpeechSupportQuery } from '@/store/recording-api';
 
 import { LiveTranscript } from './live-transcript';
@@ -26,6 +30,14 @@ import { useRecordingStart } from './use-recording-start';
 
 /** Below this window height, the waveform shrinks to leave room for the transcript. */
 const COMPACT_WINDOW_HEIGHT = 700;
+
+/** Returns null when a notice says what is happening instead. */
+function getHintKey(state: RecordingState): RecordingPhase | 'audioOnly' | null {
+  const { transcription, pauseReason } = state;
+  if (transcription === 'failed' || (pauseReason && pauseReason !== 'user')) return null;
+  const phase = getRecordingPhase(state);
+  return phase === 'recording' && transcription === 'off' ? 'audioOnly' : phase;
+}
 
 export function Recorder({ draft }: { draft: Draft }): ReactElement {
   const { t } = useTranslation();
@@ -44,6 +56,7 @@ export function Recorder({ draft }: { draft: Draft }): ReactElement {
   const isTranscribed = hasContent
     ? state.transcription === 'live'
     : support?.status === 'installed';
+  const hintKey = support?.status === 'installed' ? getHintKey(state) : null;
   useLeaveDraft({ draftId: draft.id, hasContent, prepareToLeave: () => session.finish() });
 
   function stopRecording(): Promise<void> {
@@ -99,7 +112,7 @@ export function Recorder({ draft }: { draft: Draft }): ReactElement {
           />
           <LiveTranscript
             transcript={state.transcript}
-            hint={t(`record.hint.${isTranscribed ? 'transcribed' : 'audioOnly'}.${phase}`)}
+            hint={hintKey && t(`record.hint.${hintKey}`)}
           >
             <RecordingNotices
               pauseReason={state.pauseReason}
