@@ -74,3 +74,15 @@ export async function createDevicePair() {
     },
   };
 }
+
+/** Returns the paths of the record (`r`) or media (`m`) objects. */
+export function listPaths(cloud: MemoryCloud, type: 'r' | 'm'): string[] {
+  return [...cloud.keys()].filter((path) => path.includes(`-${type}`));
+}
+
+export function spyOnTransfers({ services: { cloudStorage } }: SyncDevice) {
+  return {
+    read: jest.spyOn(cloudStorage, 'readObject'),
+    write: jest.spyOn(cloudStorage, 'writeObject'),
+  };
+}

@@ -171,7 +171,7 @@ describe('turning off', () => {
     cloud.clear();
     await press(/^Cloud sync/, 'Sync now');
     expect(screen.getByText(/The cloud copy is no longer in iCloud/)).toBeOnTheScreen();
-    await press('Turn on sync');
+    await press('Upload again');
     expect(cloud.size).toBe(0);
 
     await toggle('I have saved this code');

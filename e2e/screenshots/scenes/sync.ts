@@ -9,7 +9,7 @@ async function openSyncScreen({ press }: SceneDevice): Promise<void> {
 
 /** Turns sync on from its screen, and returns the recovery code. */
 async function turnSyncOn({ page, press, waitForText }: SceneDevice): Promise<string> {
-  await press(/^(Set up|Turn on) sync$/);
+  await press(/^(Set up sync|Upload again)$/);
   const recoveryCode = await page.getByText(CODE_PATTERN).innerText();
   await press('I have saved this code');
   await press('Upload and turn on sync');
@@ -99,7 +99,7 @@ export const scenes: Scene[] = [
       await turnSyncOn(device);
       await dispatch({
         type: 'sync/syncCompleted',
-        payload: { waitingCount: 3, damagedCount: 0, newerCount: 0 },
+        payload: { waitingCount: 3, hasMissingMedia: true, damagedCount: 0, newerCount: 0 },
       });
       await takeShot('waiting');
       await setChoice('Cloud', 'offline');

@@ -1,3 +1,4 @@
+import { runWithReservedFiles } from '@/lib/media/media-files';
 import type { FileStore } from '@/services/file-store';
 
 import {
@@ -77,4 +78,32 @@ export async function downloadMedia(run: SyncRun, paths: readonly string[]): Pro
 
   for (const path of missingPaths) await fileStore.moveFile(getDownloadPath(path), path);
   return true;
+}
+
+export async function markMediaMissing(
+  { library }: SyncRun,
+  paths: readonly string[],
+): Promise<void> {
+  if (paths.length === 0) return;
+  await library.database.run(
+    'INSERT OR IGNORE INTO sync_missing_media SELECT value FROM json_each(?)',
+    [JSON.stringify(paths)],
+  );
+}
+
+/** Completes the items that were merged without some of their files. */
+export async function downloadMissingMedia(run: SyncRun): Promise<void> {
+  const { library, listener } = run;
+  await library.database.run(
+    `DELETE FROM sync_missing_media WHERE path NOT IN (SELECT image_path FROM pages)
+       AND path NOT IN (SELECT file_path FROM audio_clips)`,
+  );
+  const rows = await library.database.query<{ path: string }>(
+    'SELECT path FROM sync_missing_media',
+  );
+  for (const { path } of rows) {
+    if (!(await runWithReservedFiles(library, [path], () => downloadMedia(run, [path])))) continue;
+    await library.database.run('DELETE FROM sync_missing_media WHERE path = ?', [path]);
+    listener.onLibraryChange();
+  }
 }

@@ -4,7 +4,12 @@ import { eraseDeletedContent } from '@/lib/items/delete-item';
 import { runWithReservedFiles } from '@/lib/media/media-files';
 
 import { forEachConcurrently } from './concurrency';
-import { downloadMedia, findMissingFiles } from './media-transfer';
+import {
+  downloadMedia,
+  downloadMissingMedia,
+  findMissingFiles,
+  markMediaMissing,
+} from './media-transfer';
 import { mergeRecord, type MergeOutcome } from './merge-record';
 import { getGroupId, isRecordObjectId } from './object-names';
 import { downloadRecord } from './record-transfer';
@@ -52,20 +57,27 @@ function runMerge(run: SyncRun, record: RecordObject, hasMedia: boolean): Promis
 }
 
 /** Downloads media only when the merge will keep the record's content. */
-function mergeWithMedia(run: SyncRun, record: RecordObject, mutex: Mutex): Promise<MergeOutcome> {
-  const paths = getRecordMediaPaths(record).filter(
-    (path) => !record.unavailablePaths.includes(path),
-  );
-  if (paths.length === 0) return runMerge(run, record, true);
+async function mergeWithMedia(run: SyncRun, record: RecordObject): Promise<MergeOutcome> {
+  const missingPaths = await findMissingFiles(run.library.fileStore, getRecordMediaPaths(record));
+  const outcome = await runMerge(run, record, missingPaths.length === 0);
+  if (outcome.status !== 'needsMedia') return outcome;
 
-  // One item's media downloads at a time, because a conflict copy shares its original's files.
-  return mutex.runExclusive(() =>
-    runWithReservedFiles(run.library, paths, async () => {
-      const missingPaths = await findMissingFiles(run.library.fileStore, paths);
-      const outcome = await runMerge(run, record, missingPaths.length === 0);
-      const hasNewMedia = outcome.status === 'needsMedia' && (await downloadMedia(run, paths));
-      return hasNewMedia ? runMerge(run, record, true) : outcome;
-    }),
+  const awaitedPaths = missingPaths.filter((path) => !record.unavailablePaths.includes(path));
+  if (!(await downloadMedia(run, awaitedPaths)) && !run.acceptsMissingMedia) return outcome;
+  await markMediaMissing(run, await findMissingFiles(run.library.fileStore, missingPaths));
+  return runMerge(run, record, true);
+}
+
+/** One item's media downloads at a time, because a conflict copy shares its original's files. */
+function mergeExclusively(
+  run: SyncRun,
+  record: RecordObject,
+  mediaMutex: Mutex,
+): Promise<MergeOutcome> {
+  const paths = getRecordMediaPaths(record);
+  if (paths.length === 0) return runMerge(run, record, true);
+  return mediaMutex.runExclusive(() =>
+    runWithReservedFiles(run.library, paths, () => mergeWithMedia(run, record)),
   );
 }
 
@@ -88,7 +100,7 @@ export async function pullRecords(run: SyncRun): Promise<PullResult> {
   }
 
   async function applyRecord(record: RecordObject): Promise<void> {
-    const outcome = await mergeWithMedia(run, record, mediaMutex);
+    const outcome = await mergeExclusively(run, record, mediaMutex);
     if (outcome.status === 'changed') {
       hasDeletion ||= record.data.value === null;
       deletedMediaPaths.push(...outcome.deletedMediaPaths);
@@ -109,5 +121,6 @@ export async function pullRecords(run: SyncRun): Promise<PullResult> {
   } finally {
     if (hasDeletion) await eraseDeletedContent(library, deletedMediaPaths);
   }
+  await downloadMissingMedia(run);
   return result;
 }

@@ -2,16 +2,16 @@ import { clearChatThread, writeChatMessage } from '@/lib/chat/chat-messages';
 import { deleteItem } from '@/lib/items/delete-item';
 import { setItemPinned } from '@/lib/items/update-item';
 import { EMPTY_WORK_PROFILE, saveWorkProfile } from '@/lib/profile/work-profile';
-import { CodedError } from '@/services/coded-error';
 
 import { addNewerObject } from '../../../dev/sync/cloud-faults';
 import { runQueuedJobs } from '../../../test/create-test-library';
-import type { MemoryCloud } from '../../../test/fakes/sync-fakes';
 import { editItem, seedItem } from '../../../test/seed-item';
 import {
   createDevicePair,
   DAY_MS,
+  listPaths,
   readSyncedContent,
+  spyOnTransfers,
   type SyncDevice,
 } from '../../../test/sync-device';
 import { openEnvelope } from './envelope';
@@ -19,18 +19,7 @@ import { SEGMENT_BYTE_COUNT } from './object-names';
 import { markRecordChanged } from './record-changes';
 import { parseRecoveryCode } from './recovery-code';
 
-const COMPLETE_REPORT = { waitingCount: 0, damagedCount: 0, newerCount: 0 };
-
-function listPaths(cloud: MemoryCloud, type: 'r' | 'm'): string[] {
-  return [...cloud.keys()].filter((path) => path.includes(`-${type}`));
-}
-
-function spyOnTransfers({ services: { cloudStorage } }: SyncDevice) {
-  return {
-    read: jest.spyOn(cloudStorage, 'readObject'),
-    write: jest.spyOn(cloudStorage, 'writeObject'),
-  };
-}
+const COMPLETE_REPORT = { waitingCount: 0, hasMissingMedia: false, damagedCount: 0, newerCount: 0 };
 
 async function decryptRecords({ services }: SyncDevice, recoveryCode: string) {
   const records = [];
@@ -54,15 +43,6 @@ function addChatMessage({ library }: SyncDevice, text: string): Promise<void> {
     await writeChatMessage(transaction, { ...message, role: 'user', citations: [] });
     await markRecordChanged(transaction, 'chatMessage', message.id, 1);
   });
-}
-
-/** Saves an item whose audio fills three segments, and returns the audio's path and bytes. */
-async function seedLongRecording(device: SyncDevice) {
-  await seedItem(device.library, { clipDurationsSec: [600] });
-  const path = (await device.readItems())[0]!.clips[0]!.filePath;
-  const bytes = Buffer.alloc(2 * SEGMENT_BYTE_COUNT + 5, 'abcdefg');
-  await device.library.fileStore.writeBytes(path, bytes);
-  return { path, bytes };
 }
 
 describe('a sync', () => {
@@ -202,72 +182,6 @@ describe('deleted content', () => {
     await expect(deviceA.sync()).rejects.toMatchObject({ code: 'cloudFull' });
 
     expect(listPaths(cloud, 'm')).toEqual([]);
-  });
-});
-
-describe('media', () => {
-  it('resumes an upload at the segment that failed', async () => {
-    const { cloud, deviceA } = await createDevicePair();
-    await seedLongRecording(deviceA);
-    const { write } = spyOnTransfers(deviceA);
-    write.mockImplementationOnce(async (name, bytes) => void cloud.set(`first/${name}`, bytes));
-    write.mockRejectedValueOnce(new CodedError('offline', 'Connection lost'));
-    await expect(deviceA.sync()).rejects.toMatchObject({ code: 'offline' });
-    write.mockClear();
-
-    await deviceA.sync();
-
-    expect(write.mock.calls.map(([name]) => name.slice(-3))).toEqual(['1-3', '2-3', '0-1']);
-  });
-
-  it('resumes a download at the segment that had not arrived', async () => {
-    const { cloud, deviceA, deviceB } = await createDevicePair();
-    const { path, bytes } = await seedLongRecording(deviceA);
-    await deviceA.sync();
-    const { read } = spyOnTransfers(deviceB);
-    read.mockImplementation(async (name) =>
-      name.endsWith('2-3') ? null : cloud.get(`first/${name}`)!,
-    );
-    await deviceB.sync();
-    read.mockImplementation(async (name) => cloud.get(`first/${name}`)!).mockClear();
-
-    await deviceB.sync();
-
-    expect(read.mock.calls.map(([name]) => name.slice(-3))).toEqual(['0-1', '2-3']);
-    expect(bytes.equals(await deviceB.library.fileStore.readBytes(path))).toBe(true);
-  });
-
-  it('holds an item back until its files have arrived', async () => {
-    const { cloud, deviceA, deviceB } = await createDevicePair();
-    await seedItem(deviceA.library, { pageTexts: ['Page'] });
-    await deviceA.sync();
-    cloud.delete(listPaths(cloud, 'm')[0]!);
-
-    expect(await deviceB.sync()).toEqual({ ...COMPLETE_REPORT, waitingCount: 1 });
-    expect(await deviceB.readItems()).toEqual([]);
-  });
-
-  it('that the first device has lost does not hold its item back', async () => {
-    const { deviceA, deviceB, syncBoth } = await createDevicePair();
-    await seedItem(deviceA.library, { pageTexts: ['Page'] });
-    deviceA.library.fileStore.files.clear();
-
-    await syncBoth();
-
-    expect(await deviceB.readItems()).toMatchObject([{ pages: [{ ocrText: 'Page' }] }]);
-  });
-
-  it('arrives once a full phone has room again', async () => {
-    const { deviceA, deviceB } = await createDevicePair();
-    await seedItem(deviceA.library, { pageTexts: ['Page'] });
-    await deviceA.sync();
-    deviceB.library.fileStore.freeBytes = 0;
-    await expect(deviceB.sync()).rejects.toMatchObject({ code: 'diskFull' });
-
-    deviceB.library.fileStore.freeBytes = 1_000;
-    await deviceB.sync();
-
-    expect(deviceB.library.fileStore.files).toEqual(deviceA.library.fileStore.files);
   });
 });
 

@@ -23,6 +23,8 @@ import { loadSyncDeviceId, type StopReason } from './sync-state';
 export interface SyncReport {
   /** Records that a later sync can complete. */
   waitingCount: number;
+  /** Whether any of those records is an item that waits for its files. */
+  hasMissingMedia: boolean;
   damagedCount: number;
   /** Objects that a later release of the app wrote. */
   newerCount: number;
@@ -36,6 +38,7 @@ function countWaitingRecords({ unreadCount, deferredCount }: PullResult): number
 export class SyncEngine {
   /** Held in memory, so each launch, and so each app update, tries these segments again. */
   private readonly unreadableSegments: UnreadableSegments = new Map();
+  private acceptsMissingMedia = false;
 
   constructor(
     private readonly library: Library,
@@ -53,26 +56,33 @@ export class SyncEngine {
     this.forgetUnlistedSegments(listing);
 
     const deviceId = await loadSyncDeviceId(library);
+    const { acceptsMissingMedia } = this;
+    this.acceptsMissingMedia = false;
     function createRun(key: Uint8Array): SyncRun {
       const objects = new EncryptedObjects({ services, key, listing, unreadableSegments, signal });
-      return { library, objects, deviceId, listener };
+      return { library, objects, deviceId, listener, acceptsMissingMedia };
     }
 
     const previousKey = await this.getPreviousKey(key);
-    const previousWaitingCount = previousKey
-      ? countWaitingRecords(await pullRecords(createRun(previousKey)))
-      : 0;
-    const waitingCount = await this.exchangeRecords(createRun(key));
-    if (previousKey && previousWaitingCount === 0) {
+    const previousPull = previousKey && (await pullRecords(createRun(previousKey)));
+    const currentPull = await this.exchangeRecords(createRun(key));
+    if (previousKey && previousPull && countWaitingRecords(previousPull) === 0) {
       await deleteObjectsOfKey(services.cloudStorage, previousKey);
       await services.keyStore.deleteKey('previous');
     }
 
+    const pulls = previousPull ? [previousPull, currentPull] : [currentPull];
     return {
-      waitingCount: waitingCount + previousWaitingCount,
+      waitingCount: pulls.reduce((sum, pull) => sum + countWaitingRecords(pull), 0),
+      hasMissingMedia: pulls.some((pull) => pull.deferredPaths.size > 0),
       damagedCount: this.listUnreadableSegments('objectDamaged').length,
       newerCount: this.listUnreadableSegments('objectTooNew').length,
     };
+  }
+
+  /** Lets the next sync merge items without their files, which a lost phone never uploads. */
+  acceptMissingMedia(): void {
+    this.acceptsMissingMedia = true;
   }
 
   /** A device that holds the content finds these objects missing, and uploads them again. */
@@ -83,12 +93,10 @@ export class SyncEngine {
     }
   }
 
-  /** Returns the count of records that wait for a later sync. */
-  private async exchangeRecords(run: SyncRun): Promise<number> {
+  private async exchangeRecords(run: SyncRun): Promise<PullResult> {
     const { library } = this;
     const pullResult = await pullRecords(run);
-    const waitingCount = countWaitingRecords(pullResult);
-    if (waitingCount === 0) {
+    if (countWaitingRecords(pullResult) === 0) {
       await reconcileAITags(library);
       await library.fileStore.deleteDirectory(DOWNLOAD_DIRECTORY);
     }
@@ -99,7 +107,7 @@ export class SyncEngine {
     if (pullResult.unreadCount === 0) await deleteUnusedMedia(run, pullResult.deferredPaths);
     await pushRecords(run);
     await deleteSupersededObjects(run);
-    return waitingCount;
+    return pullResult;
   }
 
   /** A kill while joining can leave the current key stored as the previous one, too. */

@@ -21,6 +21,8 @@ export interface SyncRun {
   /** This device's entry in version vectors. */
   deviceId: string;
   listener: SyncListener;
+  /** Whether an item is merged although the cloud lacks some of its files. */
+  acceptsMissingMedia: boolean;
 }
 
 /** Reports the start of a step, if it has work. Returns a function that reports one unit of it. */

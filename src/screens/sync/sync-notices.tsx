@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/atoms/button';
+import { Chip } from '@/components/atoms/chip';
 import { Notice } from '@/components/molecules/notice';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { removeDamagedObjects } from '@/store/sync/sync-thunks';
+import { removeDamagedObjects, syncWithoutMissingMedia } from '@/store/sync/sync-thunks';
 
 import { useCloudRequest } from './use-cloud-request';
 import { useProviderName } from './use-provider-name';
@@ -14,7 +14,7 @@ function DamageNotice({ count }: { count: number }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const provider = useProviderName();
-  const { isBusy, errorMessage, runRequest } = useCloudRequest();
+  const { errorMessage, runRequest } = useCloudRequest();
   return (
     <Notice
       tone="danger"
@@ -22,10 +22,8 @@ function DamageNotice({ count }: { count: number }): ReactElement {
       title={t('sync.notices.damagedTitle', { count })}
       message={errorMessage ?? t('sync.notices.damaged', { provider })}
     >
-      <Button
+      <Chip
         label={t('sync.notices.repair')}
-        isCompact
-        isBusy={isBusy}
         onPress={() => void runRequest(() => dispatch(removeDamagedObjects()))}
       />
     </Notice>
@@ -36,6 +34,7 @@ function DamageNotice({ count }: { count: number }): ReactElement {
 export function SyncNotices(): ReactElement | null {
   const { t } = useTranslation();
   const provider = useProviderName();
+  const dispatch = useAppDispatch();
   const getErrorMessage = useSyncErrorMessage();
   const errorCode = useAppSelector((state) => state.sync.errorCode);
   const report = useAppSelector((state) => state.sync.report);
@@ -44,9 +43,9 @@ export function SyncNotices(): ReactElement | null {
   if (errorCode) return <Notice tone="danger" message={getErrorMessage(errorCode)} />;
   if (!report) return null;
 
-  const { waitingCount, damagedCount, newerCount } = report;
+  const { waitingCount, hasMissingMedia, damagedCount, newerCount } = report;
   // A damaged or newer object keeps the records that depend on it waiting.
-  const isOnlyWaiting = waitingCount > 0 && damagedCount + newerCount === 0;
+  const isOnlyWaiting = waitingCount > 0 && !hasMissingMedia && damagedCount + newerCount === 0;
   return (
     <>
       {newerCount > 0 && (
@@ -57,6 +56,17 @@ export function SyncNotices(): ReactElement | null {
         />
       )}
       {damagedCount > 0 && <DamageNotice count={damagedCount} />}
+      {hasMissingMedia && (
+        <Notice
+          title={t('sync.notices.missingMediaTitle')}
+          message={t('sync.notices.missingMedia', { provider })}
+        >
+          <Chip
+            label={t('sync.notices.acceptMissingMedia')}
+            onPress={() => void dispatch(syncWithoutMissingMedia())}
+          />
+        </Notice>
+      )}
       {isOnlyWaiting && (
         <Notice message={t('sync.notices.waiting', { count: waitingCount, provider })} />
       )}

@@ -9,7 +9,7 @@ import { useAppSelector } from '@/store/hooks';
 
 import { CreateStep } from './create-step';
 import { JoinStep } from './join-step';
-import { SyncIntro } from './sync-intro';
+import { SyncOff } from './sync-off';
 import { SyncOverview } from './sync-overview';
 import { useSyncSetup } from './use-sync-setup';
 
@@ -26,7 +26,7 @@ export function SyncScreen(): ReactElement {
     if (step?.action === 'create') {
       return <CreateStep recoveryCode={step.recoveryCode} onCreate={createCopy} />;
     }
-    return <SyncIntro onStart={startSetup} />;
+    return <SyncOff onStart={startSetup} />;
   }
 
   return (

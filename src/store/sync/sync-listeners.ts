@@ -1,4 +1,3 @@
-import { hasRecordChanges } from '@/lib/sync/record-changes';
 import { readStopReason } from '@/lib/sync/sync-state';
 import { api, isCompletedMutation } from '@/store/api';
 import {
@@ -11,7 +10,7 @@ import {
 import type { StartListening } from '@/store/store-types';
 
 import { syncReset } from './sync-slice';
-import { requestSync } from './sync-thunks';
+import { requestSync, syncLocalChanges } from './sync-thunks';
 
 /** Lets a save and the AI result that follows it travel in one sync. */
 const CHANGE_DELAY_MS = 5_000;
@@ -47,17 +46,28 @@ export function startSyncListeners(startListening: StartListening): void {
     effect: (_action, { dispatch }) => dispatch(requestSync()),
   });
 
+  // The OS suspends the app soon after it leaves the screen.
   startListening({
     predicate: (action, { settings }) =>
-      appUnmounted.match(action) ||
-      (settings.syncEnabled &&
-        (mayHaveChangedRecords(action) || isLifecycleChange(action, 'background'))),
-    async effect(action, { dispatch, cancelActiveListeners, delay, extra }) {
-      cancelActiveListeners();
-      if (appUnmounted.match(action)) return extra.syncScheduler.stop();
-      // The OS suspends the app soon after it leaves the screen.
-      if (!isLifecycleChange(action, 'background')) await delay(CHANGE_DELAY_MS);
-      if (await hasRecordChanges(extra.library.database)) await dispatch(requestSync());
+      settings.syncEnabled && isLifecycleChange(action, 'background'),
+    effect: (_action, { dispatch }) => dispatch(syncLocalChanges()),
+  });
+
+  // Later changes do not restart the delay, so a long queue of jobs cannot postpone the sync.
+  startListening({
+    predicate: (action, { settings }) => settings.syncEnabled && mayHaveChangedRecords(action),
+    async effect(_action, { dispatch, getState, condition, subscribe, unsubscribe }) {
+      unsubscribe();
+      if (await condition(appUnmounted.match, CHANGE_DELAY_MS)) return;
+      subscribe();
+      // After the cloud has refused a sync, only the scheduler's backoff repeats it.
+      const { errorCode } = getState().sync;
+      if (errorCode === null || errorCode === 'offline') await dispatch(syncLocalChanges());
     },
+  });
+
+  startListening({
+    actionCreator: appUnmounted,
+    effect: (_action, { extra }) => extra.syncScheduler.stop(),
   });
 }

@@ -30,6 +30,7 @@ export const syncSlice = createSlice({
   reducers: {
     syncStarted(sync) {
       sync.isRunning = true;
+      sync.progress = null;
     },
     syncProgressed(sync, { payload }: PayloadAction<SyncProgress>) {
       sync.progress = payload;

@@ -2,6 +2,7 @@ import debounce from 'lodash.debounce';
 
 import { deleteKeys, deleteOwnCloudCopy } from '@/lib/sync/cloud-copy';
 import { DOWNLOAD_DIRECTORY } from '@/lib/sync/media-transfer';
+import { hasRecordChanges } from '@/lib/sync/record-changes';
 import type { SyncReport } from '@/lib/sync/sync-engine';
 import type { SyncProgress } from '@/lib/sync/sync-run';
 import { isStopReason, writeStopReason, type StopReason } from '@/lib/sync/sync-state';
@@ -82,6 +83,12 @@ export function requestSync(): AppThunk<Promise<void>> {
     syncScheduler.request((signal) => dispatch(runSync(signal)));
 }
 
+export function syncLocalChanges(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { library }) => {
+    if (await hasRecordChanges(library.database)) await dispatch(requestSync());
+  };
+}
+
 export function enableSync(): AppThunk<Promise<void>> {
   return async (dispatch) => {
     await dispatch(storeSyncSwitch(true, null));
@@ -100,6 +107,13 @@ export function removeDamagedObjects(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { syncEngine }) => {
     await syncEngine.deleteDamagedObjects();
     await dispatch(requestSync());
+  };
+}
+
+export function syncWithoutMissingMedia(): AppThunk<Promise<void>> {
+  return (dispatch, _getState, { syncEngine }) => {
+    syncEngine.acceptMissingMedia();
+    return dispatch(requestSync());
   };
 }
 

@@ -32,4 +32,7 @@ export const SYNC_SCHEMA = `
   -- Every media file that a synced item has named. A row outlives its file, so that an object
   -- that one listing omitted is removed after a later one.
   CREATE TABLE sync_media (path TEXT PRIMARY KEY, object_id TEXT NOT NULL) WITHOUT ROWID;
+
+  -- Files that an item arrived without. Each is downloaded when the cloud has it.
+  CREATE TABLE sync_missing_media (path TEXT PRIMARY KEY) WITHOUT ROWID;
 `;
