@@ -24,7 +24,7 @@ export class ProgressTracker {
   async advance(work: number): Promise<void> {
     this.completedWork += work;
     if (Math.abs(Date.now() - this.reportedAt) >= REPORT_INTERVAL_MS) {
-      this.options.onProgress?.(Math.min(1, this.completedWork / this.totalWork));
+      this.options.onProgress?.(Math.min(1, this.completedWork / Math.max(1, this.totalWork)));
       // A phone's file calls are synchronous, so only a timer lets the UI draw and take a tap.
       await new Promise((resolve) => setTimeout(resolve, 0));
       this.reportedAt = Date.now();

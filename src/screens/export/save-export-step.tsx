@@ -31,7 +31,8 @@ export function SaveExportStep({ result }: SaveExportStepProps): ReactElement {
   const onlyPart = parts.length === 1 ? parts[0] : undefined;
   const isSaved = savedPaths.length === parts.length;
   const status = isSaved ? 'saved' : 'ready';
-  useLeaveConfirmation(isSaved ? null : t('export.confirmLeave', { returnObjects: true }));
+  const confirmation = t('export.confirmLeave', { returnObjects: true });
+  useLeaveConfirmation(isSaved ? null : { ...confirmation, isDestructive: true });
   useAnnouncement(t(`export.${status}.title`));
 
   function describePart({ size }: ExportPart, index: number): string {

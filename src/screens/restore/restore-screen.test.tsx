@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { strToU8 } from 'fflate';
 
 import { createAppRuntime } from '@/store/create-store';
+import { selectIsOnlyCopy } from '@/store/transfer-api';
 
 import { exportBytes, listItems, listTemporaryPaths } from '../../../test/archive-helpers';
 import { createTestLibrary } from '../../../test/create-test-library';
@@ -22,7 +23,12 @@ async function renderAndChooseFile(bytes: Uint8Array) {
   const runtime = await createAppRuntime(services);
   const { pressButton } = await renderInStack(runtime, RestoreScreen);
   await pressButton('Choose a file');
-  return { pressButton, fileStore: services.fileStore, library: runtime.dependencies.library };
+  return {
+    pressButton,
+    store: runtime.store,
+    fileStore: services.fileStore,
+    library: runtime.dependencies.library,
+  };
 }
 
 it('shows what the file holds before it adds anything', async () => {
@@ -38,6 +44,23 @@ it('deletes its copy of the file when the user leaves the preview', async () => 
   await pressButton('Back');
 
   expect(listTemporaryPaths(fileStore)).toEqual([]);
+});
+
+it('stops calling an empty phone the only copy once it is restored from a file', async () => {
+  const { pressButton, store } = await renderAndChooseFile(await createExport());
+
+  await pressButton('Restore');
+
+  expect(selectIsOnlyCopy(store.getState())).toBe(false);
+});
+
+it('still calls the phone the only copy when it has items of its own', async () => {
+  const { pressButton, store, library } = await renderAndChooseFile(await createExport());
+  await seedItem(library);
+
+  await pressButton('Restore');
+
+  expect(selectIsOnlyCopy(store.getState())).toBe(true);
 });
 
 it('names the cause of a refusal', async () => {

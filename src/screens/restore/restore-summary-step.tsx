@@ -53,7 +53,6 @@ export function RestoreSummaryStep({
   return (
     <ScreenBody footer={footer}>
       <EmptyState illustration={<Logo width={88} />} {...summary} />
-      {partCount > 1 && <Notice message={t('restore.part', { partNumber, partCount })} />}
       <ListGroup footnote={result.conflict > 0 ? t('restore.conflictFootnote') : undefined}>
         {rows.map(({ outcome, icon }) => (
           <ListRow
@@ -66,6 +65,7 @@ export function RestoreSummaryStep({
           />
         ))}
       </ListGroup>
+      {partCount > 1 && <Notice message={t('restore.part', { partNumber, partCount })} />}
     </ScreenBody>
   );
 }

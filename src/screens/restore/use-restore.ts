@@ -7,10 +7,12 @@ import { useLongTask } from '@/hooks/use-long-task';
 import type { Manifest } from '@/lib/archive/archive-format';
 import { openArchive, type OpenedArchive } from '@/lib/archive/open-archive';
 import { restoreArchive, type RestoreResult } from '@/lib/archive/restore-archive';
+import { countItems } from '@/lib/items/list-items';
 import { deleteTemporaryDirectory } from '@/lib/share/temporary-directory';
 import type { PickedArchive } from '@/services/archive-picker';
 import { useAppDispatch } from '@/store/hooks';
 import { libraryChanged } from '@/store/lifecycle-slice';
+import { settingsChanged } from '@/store/settings-slice';
 
 import { getRefusalCode } from './refusal';
 
@@ -54,12 +56,15 @@ export function useRestore(): RestoreFlow {
 
   function restore(archive: OpenedArchive): Promise<void> {
     return runTask(async (options) => {
+      const wasEmpty = (await countItems(library.database)) === 0;
       const result = await restoreArchive(library, archive, options).catch((cause: unknown) => {
         // After any other failure, such as a full disk, the same file can be tried again.
         if (getRefusalCode(cause)) setState({ step: 'choose' });
         throw cause;
       });
       dispatch(libraryChanged());
+      // The file holds every item here, so this phone's copy is not the only one.
+      if (wasEmpty) dispatch(settingsChanged({ lastExportAt: archive.manifest.exportedAt }));
       playHaptic('save');
       setState({ step: 'summary', result, manifest: archive.manifest });
     });
