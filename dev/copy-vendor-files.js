@@ -41,5 +41,3 @@ function copyVendorFiles() {
 }
 
 module.exports = { copyVendorFiles };
-
-if (require.main === module) copyVendorFiles();

@@ -4,8 +4,8 @@ const { spawnSync } = require('node:child_process');
 const { copyVendorFiles } = require('./copy-vendor-files');
 
 // Expo exits when it fails to open a browser, as it does in a container or over SSH.
-const { DISPLAY, WAYLAND_DISPLAY } = process.env;
-if (process.platform === 'linux' && !DISPLAY && !WAYLAND_DISPLAY) process.env.BROWSER ??= 'none';
+const hasDisplay = Boolean(process.env.DISPLAY || process.env.WAYLAND_DISPLAY);
+if (process.platform === 'linux' && !hasDisplay) process.env.BROWSER ??= 'none';
 
 copyVendorFiles();
 

@@ -29,21 +29,15 @@ export function DesktopFrame(): ReactElement {
 
   return (
     <View style={styles.desktop}>
-      <iframe ref={frameRef} title="Sheaf" src={getAppUrl()} style={frameStyle} />
+      <View style={styles.phone}>
+        <iframe ref={frameRef} title="Sheaf" src={getAppUrl()} style={frameStyle} />
+      </View>
       <View style={styles.panel}>{session && <DevPanel session={session} />}</View>
     </View>
   );
 }
 
-const frameStyle: CSSProperties = {
-  flex: 'none',
-  width: 390,
-  height: '100%',
-  maxHeight: 844,
-  border: 0,
-  borderRadius: 36,
-  boxShadow: `0 0 0 8px ${PANEL_COLORS.background}`,
-};
+const frameStyle: CSSProperties = { width: '100%', height: '100%', border: 0 };
 
 const styles = StyleSheet.create({
   desktop: {
@@ -54,6 +48,14 @@ const styles = StyleSheet.create({
     gap: 40,
     padding: 20,
     backgroundColor: PANEL_COLORS.desktop,
+  },
+  phone: {
+    width: 390,
+    height: '100%',
+    maxHeight: 844,
+    borderRadius: 36,
+    overflow: 'hidden',
+    boxShadow: `0 0 0 8px ${PANEL_COLORS.background}`,
   },
   panel: {
     flexShrink: 1,

@@ -27,7 +27,7 @@ export async function openBrowserDatabase(
       if (faults.disk === 'full' && GROWING_STATEMENT.test(sql)) {
         throw new Error('database or disk is full');
       }
-      return callWorker<Row[]>('query', sql, parameters.length > 0 ? parameters : undefined);
+      return callWorker<Row[]>('query', sql, parameters);
     },
     async close() {
       await callWorker('close');

@@ -25,6 +25,10 @@ body,
   display: flex;
 }
 
+.phone {
+  isolation: isolate;
+}
+
 .phone * {
   scrollbar-width: none;
 }

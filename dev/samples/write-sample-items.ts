@@ -126,6 +126,6 @@ export async function writeSampleItems(
   );
   for (let start = 0; start < items.length; start += ITEMS_PER_TRANSACTION) {
     await writeBatch(library, items.slice(start, start + ITEMS_PER_TRANSACTION));
+    store.dispatch(libraryChanged());
   }
-  store.dispatch(libraryChanged());
 }
