@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { runInTemporaryDirectory, runTool } from './run-tools';
+import { runExpo, runInTemporaryDirectory } from './run-tools';
 
 const PLATFORMS = ['ios', 'android'];
 
@@ -34,7 +34,7 @@ function checkBundle(outputDirectory: string, platform: string): void {
 }
 
 void runInTemporaryDirectory((outputDirectory) => {
-  runTool('expo', [
+  runExpo([
     'export',
     ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
     ...['--output-dir', outputDirectory],

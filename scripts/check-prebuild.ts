@@ -1,11 +1,12 @@
 import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
 import { copyFileSync, existsSync, readdirSync, readFileSync, symlinkSync } from 'node:fs';
 import path from 'node:path';
 
 import plist from '@expo/plist';
 import { AndroidConfig, XML } from 'expo/config-plugins';
 
-import { PROJECT_ROOT, runInTemporaryDirectory, runTool } from './run-tools';
+import { getToolPath, PROJECT_ROOT, runExpo, runInTemporaryDirectory } from './run-tools';
 
 const { getMainApplicationOrThrow, readAndroidManifestAsync } = AndroidConfig.Manifest;
 
@@ -52,7 +53,8 @@ interface LinkedModule {
 
 function resolveLinkedModules(platform: 'apple' | 'android'): LinkedModule[] {
   const args = ['resolve', '--platform', platform, '--json'];
-  return JSON.parse(runTool('expo-modules-autolinking', args)).modules;
+  const output = execFileSync(getToolPath('expo-modules-autolinking'), args, { cwd: PROJECT_ROOT });
+  return JSON.parse(output.toString()).modules;
 }
 
 /** Generates the native projects from a copy of the configuration, so the work tree is unchanged. */
@@ -63,7 +65,7 @@ function runPrebuild(directory: string): void {
   for (const name of ['assets', 'modules', 'node_modules']) {
     symlinkSync(path.join(PROJECT_ROOT, name), path.join(directory, name));
   }
-  runTool('expo', ['prebuild', '--no-install'], directory);
+  runExpo(['prebuild', '--no-install'], directory);
 }
 
 function checkLinkedModules(platform: 'apple' | 'android', sourceDirectoryName: string): void {

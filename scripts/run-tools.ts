@@ -5,13 +5,15 @@ import path from 'node:path';
 
 export const PROJECT_ROOT = path.resolve(__dirname, '..');
 
-/** Runs an executable of an installed package and returns its standard output. */
-export function runTool(name: string, args: string[], workingDirectory = PROJECT_ROOT): string {
-  return execFileSync(path.join(PROJECT_ROOT, 'node_modules', '.bin', name), args, {
+export function getToolPath(name: string): string {
+  return path.join(PROJECT_ROOT, 'node_modules', '.bin', name);
+}
+
+export function runExpo(args: string[], workingDirectory = PROJECT_ROOT): void {
+  execFileSync(getToolPath('expo'), args, {
     cwd: workingDirectory,
-    encoding: 'utf8',
     env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-    stdio: ['ignore', 'pipe', 'inherit'],
+    stdio: 'inherit',
   });
 }
 
