@@ -1,3 +1,4 @@
+import { Asset } from 'expo-asset';
 import { CameraView } from 'expo-camera';
 import { useEffect, useImperativeHandle, useState, type ReactElement } from 'react';
 import { Image, StyleSheet } from 'react-native';
@@ -5,7 +6,7 @@ import { Image, StyleSheet } from 'react-native';
 import { deviceCamera } from '@/platform/scan/device-camera';
 import type { Camera, CameraPermission, CameraPreviewProps } from '@/services/camera';
 
-import { drawSamplePage } from './sample-pages';
+import { SAMPLE_PAGE_IMAGES } from '../samples/sample-page-images';
 
 export const CAMERA_MODES = ['automatic', 'sample pages', 'denied', 'missing'] as const;
 
@@ -16,7 +17,8 @@ export interface BrowserCamera extends Camera {
 
 function SamplePreview({ ref, onReady }: CameraPreviewProps): ReactElement {
   const [photoIndex, setPhotoIndex] = useState(0);
-  const uri = drawSamplePage(photoIndex);
+  const images = Object.values(SAMPLE_PAGE_IMAGES);
+  const { uri } = Asset.fromModule(images[photoIndex % images.length] as number);
 
   useImperativeHandle(ref, () => ({
     async takePhoto() {
@@ -25,7 +27,7 @@ function SamplePreview({ ref, onReady }: CameraPreviewProps): ReactElement {
     },
   }));
 
-  return <Image source={{ uri }} onLoad={onReady} style={StyleSheet.absoluteFill} />;
+  return <Image source={{ uri }} onLoad={onReady} resizeMode="contain" style={styles.samplePage} />;
 }
 
 function MissingPreview({ onError }: CameraPreviewProps): null {
@@ -55,3 +57,7 @@ export function createBrowserCamera(): BrowserCamera {
   };
   return camera;
 }
+
+const styles = StyleSheet.create({
+  samplePage: { position: 'absolute', inset: 44, transform: [{ rotate: '-1.5deg' }] },
+});

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import { listDrafts } from '@/lib/drafts/list-drafts';
 import { readDraft } from '@/lib/drafts/draft-rows';
@@ -6,17 +7,12 @@ import { readDraft } from '@/lib/drafts/draft-rows';
 import { createTestServices } from '../create-test-services';
 import { FIXED_ORGANISE_OUTPUT, FIXED_PAGE_TEXT } from '../fakes/fake-local-ai';
 import { createCachedFile, createCachedPhoto, readImageLabel } from '../fakes/scan-fakes';
-import { advanceTime, renderApp } from '../render-app';
+import { advanceTime, renderApp, waitForScreen } from '../render-app';
 
 const DENIED_TITLE = "Sheaf can't use the camera";
 
 async function launchApp(options?: Parameters<typeof renderApp>[0]) {
   const app = await renderApp(options);
-
-  async function press(name: string | RegExp) {
-    await app.user.press(await screen.findByRole('button', { name, disabled: false }));
-    await advanceTime();
-  }
 
   async function loadPageLabels() {
     const [entry] = await listDrafts(app.library.database);
@@ -24,7 +20,7 @@ async function launchApp(options?: Parameters<typeof renderApp>[0]) {
     return draft!.pages.map((page) => readImageLabel(app.services.fileStore, page.imagePath));
   }
 
-  return { ...app, press, loadPageLabels };
+  return { ...app, loadPageLabels };
 }
 
 async function openScan({ photoCount = 0, camera = {} } = {}) {
@@ -40,20 +36,20 @@ it('2. puts a scanned page in the body, and shows its summary, category and tags
   const { press } = await openScan({ photoCount: 1 });
 
   await press('Done · 1');
-  expect(await screen.findByLabelText('Text')).toHaveDisplayValue(FIXED_PAGE_TEXT);
+  expect(screen.getByLabelText('Text')).toHaveDisplayValue(FIXED_PAGE_TEXT);
   await press('Save');
   await advanceTime(29_000);
 
   const { summary, category, tags } = FIXED_ORGANISE_OUTPUT;
   for (const text of [summary, category, ...tags.map((tag) => `#${tag}`)]) {
-    expect(await screen.findByText(text)).toBeOnTheScreen();
+    expect(screen.getByText(text)).toBeOnTheScreen();
   }
 });
 
 it('11. explains a denied camera and opens Settings', async () => {
   const { press, services } = await openScan({ camera: { permission: 'denied' } });
 
-  expect(await screen.findByText(DENIED_TITLE)).toBeOnTheScreen();
+  expect(screen.getByText(DENIED_TITLE)).toBeOnTheScreen();
   await press('Open Settings');
 
   expect(services.systemSettings.openAppSettings).toHaveBeenCalledTimes(1);
@@ -62,21 +58,18 @@ it('11. explains a denied camera and opens Settings', async () => {
 describe('the camera', () => {
   it('starts when the user returns with the permission granted', async () => {
     const { services, changeLifecycle } = await openScan({ camera: { permission: 'denied' } });
-    await screen.findByText(DENIED_TITLE);
 
     await changeLifecycle('background');
     services.camera.permission = 'granted';
     await changeLifecycle('active');
 
-    expect(
-      await screen.findByRole('button', { name: 'Take photo', disabled: false }),
-    ).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Take photo', disabled: false })).toBeOnTheScreen();
   });
 
   it('says so when it fails to start', async () => {
     await openScan({ camera: { isPresent: false } });
 
-    expect(await screen.findByText('No camera is available')).toBeOnTheScreen();
+    expect(screen.getByText('No camera is available')).toBeOnTheScreen();
   });
 
   it('is off, with its torch, while the app is in the background', async () => {
@@ -112,7 +105,7 @@ describe('pages', () => {
     const { press } = await launchApp({ services });
     await press(/3 pages/);
 
-    expect(await screen.findByRole('button', { name: 'Done · 3' })).toBeEnabled();
+    expect(screen.getByRole('button', { name: 'Done · 3' })).toBeEnabled();
   });
 
   it('are deleted when the user closes and discards', async () => {
@@ -121,7 +114,7 @@ describe('pages', () => {
     await press('Close');
     await press('Discard');
 
-    expect(await screen.findByRole('button', { name: 'New note' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'New note' })).toBeOnTheScreen();
     expect(services.fileStore.files.size).toBe(0);
   });
 
@@ -131,8 +124,44 @@ describe('pages', () => {
 
     await press('Take photo');
 
-    expect(await screen.findByText(/out of storage/)).toBeOnTheScreen();
-    expect(await screen.findByRole('button', { name: 'Done · 1' })).toBeEnabled();
+    expect(screen.getByText(/out of storage/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Done · 1' })).toBeEnabled();
+  });
+});
+
+describe('the system Back button', () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  async function openScanWithBackButton() {
+    const listeners = new Set<() => unknown>();
+    jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_event, listener) => {
+      listeners.add(listener);
+      return { remove: () => listeners.delete(listener) };
+    });
+    return {
+      ...(await openScan({ photoCount: 1 })),
+      async pressBack() {
+        await act(async () => [...listeners].reverse().some((listener) => listener()));
+        await waitForScreen();
+      },
+    };
+  }
+
+  it('asks whether to keep the pages', async () => {
+    const { pressBack } = await openScanWithBackButton();
+
+    await pressBack();
+
+    expect(screen.getByRole('button', { name: 'Keep draft' })).toBeOnTheScreen();
+  });
+
+  it('returns from an open page to the camera', async () => {
+    const { press, pressBack } = await openScanWithBackButton();
+    await press('Page 1');
+
+    await pressBack();
+
+    expect(screen.getByRole('button', { name: 'Take photo' })).toBeEnabled();
   });
 });
 
@@ -150,10 +179,8 @@ describe('recognition', () => {
   it('shows its progress and flags a failed page', async () => {
     await startWithFailedFirstPage();
 
-    expect(
-      await screen.findByRole('progressbar', { name: 'Reading page 2 of 2' }),
-    ).toBeOnTheScreen();
-    expect(await screen.findByText(/No text could be read on page 1/)).toBeOnTheScreen();
+    expect(screen.getByRole('progressbar', { name: 'Reading page 2 of 2' })).toBeOnTheScreen();
+    expect(screen.getByText(/No text could be read on page 1/)).toBeOnTheScreen();
   });
 
   it('returns to the pages on Cancel', async () => {
@@ -162,7 +189,7 @@ describe('recognition', () => {
     await press('Cancel');
     await advanceTime(5_000);
 
-    expect(await screen.findByRole('button', { name: 'Done · 2' })).toBeEnabled();
+    expect(screen.getByRole('button', { name: 'Done · 2' })).toBeEnabled();
   });
 });
 
@@ -178,8 +205,8 @@ describe('import', () => {
 
     await press('Import from photos');
 
-    expect(await screen.findByText('corrupt.jpg')).toBeOnTheScreen();
-    expect(await screen.findByText(/This image is damaged/)).toBeOnTheScreen();
+    expect(screen.getByText('corrupt.jpg')).toBeOnTheScreen();
+    expect(screen.getByText(/This image is damaged/)).toBeOnTheScreen();
     expect(await loadPageLabels()).toEqual(['board']);
   });
 
@@ -190,7 +217,7 @@ describe('import', () => {
     await press('Import');
     await press(/^Files/);
 
-    expect(await screen.findByLabelText('Text')).toHaveDisplayValue('Agenda');
+    expect(screen.getByLabelText('Text')).toHaveDisplayValue('Agenda');
   });
 });
 
@@ -206,8 +233,9 @@ describe('a share from another app', () => {
     });
 
     await launchApp({ services });
+    await waitForScreen();
 
-    expect(await screen.findByLabelText('Text')).toHaveDisplayValue(FIXED_PAGE_TEXT);
+    expect(screen.getByLabelText('Text')).toHaveDisplayValue(FIXED_PAGE_TEXT);
   });
 
   it('waits for the unlock, and makes one draft of three deliveries', async () => {

@@ -11,6 +11,12 @@ interface ChosenFile {
 
 const PAGE_DIRECTORY = path.join(__dirname, '../../../dev/samples/pages');
 
+/** Brings a scan of one page to 99, which is quicker than taking the photos. */
+const REPEAT_PAGE_SQL = `
+  WITH RECURSIVE copies (number) AS (SELECT 1 UNION SELECT number + 1 FROM copies WHERE number < 98)
+  INSERT INTO draft_pages (id, draft_id, position, image_path, width, height)
+  SELECT id || number, draft_id, number, image_path, width, height FROM draft_pages, copies`;
+
 function createFile(name: string, mimeType: string, content: string | Buffer): ChosenFile {
   return { name, mimeType, buffer: Buffer.from(content) };
 }
@@ -166,13 +172,12 @@ export const scenes: Scene[] = [
       await waitForText('out of storage');
       await takeShot('disk-full');
       await setChoice('Disk', 'has space');
-      await press('Import');
-      const thumbnail = await page.screenshot({ type: 'jpeg', scale: 'css', quality: 30 });
-      await chooseFiles(
-        device,
-        () => press(/^Photos/),
-        Array.from({ length: 100 }, () => createFile('page.jpg', 'image/jpeg', thumbnail)),
+      await takePhotos(device, 1);
+      await page.evaluate(
+        (sql) => window.devSession!.getRuntime().dependencies.library.database.run(sql),
+        REPEAT_PAGE_SQL,
       );
+      await press('Take photo');
       await waitForText('Done · 100');
       await takeShot('100-pages');
     },

@@ -122,6 +122,7 @@ export function CaptureView({
             isCompact
             isDisabled={count === 0 || shutter.isCapturing}
             onPress={onDone}
+            style={styles.doneButton}
           />
         }
       />
@@ -132,5 +133,6 @@ export function CaptureView({
 const styles = StyleSheet.create({
   // The hint takes the strip's height, so the first photo does not resize the camera's picture.
   hint: { minHeight: PAGE_STRIP_HEIGHT, justifyContent: 'center' },
+  doneButton: { minWidth: 88, paddingHorizontal: SPACING.sm },
   message: { paddingHorizontal: SPACING.xxxl, paddingTop: SPACING.md },
 });
