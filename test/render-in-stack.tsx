@@ -62,7 +62,7 @@ export async function renderInStack<Props extends object>(
     navigation,
     /** Presses a button, then lets `durationMs` pass. */
     async pressButton(name: string | RegExp, durationMs?: number) {
-      await act(async () => fireEvent.press(screen.getByRole('button', { name })));
+      await act(async () => void fireEvent.press(screen.getByRole('button', { name })));
       await advanceTime(0);
       await advanceTime(durationMs);
     },

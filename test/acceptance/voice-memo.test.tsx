@@ -5,20 +5,23 @@ import { advanceTime, renderApp } from '../render-app';
 
 async function openRecordScreen(options?: Parameters<typeof renderApp>[0]) {
   const app = await renderApp(options);
-  async function pressButton(name: string | RegExp) {
-    await app.user.press(await screen.findByRole('button', { name }));
-    await advanceTime(0);
-  }
-  await pressButton('Record');
-  return { ...app, pressButton };
+  await app.press('Record');
+  return {
+    ...app,
+    /** Unlike `press`, lets exactly `durationMs` pass afterwards. */
+    async pressAndWait(name: string, durationMs: number) {
+      await app.user.press(screen.getByRole('button', { name }));
+      await advanceTime(0);
+      await advanceTime(durationMs);
+    },
+  };
 }
 
 it('pauses in the background, says so, and keeps the memo through the lock', async () => {
-  const { pressButton, changeLifecycle } = await openRecordScreen({
+  const { pressAndWait, changeLifecycle } = await openRecordScreen({
     settings: { lockEnabled: true },
   });
-  await pressButton('Start recording');
-  await advanceTime(10_000);
+  await pressAndWait('Start recording', 10_000);
 
   await changeLifecycle('background');
   await advanceTime(70_000);
@@ -29,28 +32,25 @@ it('pauses in the background, says so, and keeps the memo through the lock', asy
 });
 
 it('opens the editor with the transcript and the audio', async () => {
-  const { pressButton } = await openRecordScreen();
-  await pressButton('Start recording');
-  await advanceTime(3_000);
+  const { press, pressAndWait } = await openRecordScreen();
+  await pressAndWait('Start recording', 3_000);
 
-  await pressButton('Stop');
+  await press('Stop');
 
   expect(await screen.findByDisplayValue(FIXED_TRANSCRIPT)).toBeOnTheScreen();
   expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: '0:00 of 0:03' });
 });
 
 it('saves a memo whose transcription fails, plays it and offers a retry', async () => {
-  const { pressButton, services } = await openRecordScreen();
+  const { press, pressAndWait, services } = await openRecordScreen();
   services.speechEngine.behaviour = 'fails';
-  await pressButton('Start recording');
-  await advanceTime(20_000);
+  await pressAndWait('Start recording', 20_000);
 
-  await pressButton('Stop');
-  await pressButton('Save');
-  await screen.findByText('This memo has no transcript yet.');
-  await pressButton('Play recording');
-  await advanceTime(2_000);
+  await press('Stop');
+  await press('Save');
+  await pressAndWait('Play recording', 2_000);
 
   expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: '0:02 of 0:20' });
+  expect(screen.getByText('This memo has no transcript yet.')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Transcribe recording' })).toBeOnTheScreen();
 });
