@@ -5,18 +5,29 @@ const TEXT_COLUMNS = {
   chunk_index: `title || ' ' || text`,
 };
 
+type IndexTable = keyof typeof TEXT_COLUMNS;
+
 const MIN_WORD_BYTE_COUNT = 4;
+
+/** `optimize` leaves a single segment as it is, so a temporary row adds a second one. */
+function rewriteIndex(transaction: SqlExecutor, table: IndexTable): Promise<void> {
+  return transaction.execute(`
+    INSERT INTO ${table} (rowid, text) VALUES (0, '0');
+    INSERT INTO ${table} (${table}) VALUES ('optimize');
+    DELETE FROM ${table} WHERE rowid = 0;
+  `);
+}
 
 /**
  * Deletes the rows that `rowIdQuery` selects for `itemId`, and leaves none of their words behind.
  *
  * `secure-delete` erases a term from the index pages, but FTS5 also keys each page by a prefix of
  * its first term, in the table `%_idx`, and keeps that key. Where a key spells a whole word that
- * only the deleted rows had, the index is rebuilt.
+ * only the deleted rows had, the index is rewritten.
  */
 export async function deleteIndexRows(
   transaction: SqlExecutor,
-  table: keyof typeof TEXT_COLUMNS,
+  table: IndexTable,
   rowIdQuery: string,
   itemId: string,
 ): Promise<void> {
@@ -36,5 +47,5 @@ export async function deleteIndexRows(
      WHERE NOT EXISTS (SELECT 1 FROM ${table} WHERE ${table} MATCH value) LIMIT 1`,
     [JSON.stringify(pageKeys.map(({ word }) => `"${word}"*`))],
   );
-  if (orphanKey) await transaction.run(`INSERT INTO ${table} (${table}) VALUES ('rebuild')`);
+  if (orphanKey) await rewriteIndex(transaction, table);
 }

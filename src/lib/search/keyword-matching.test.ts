@@ -153,3 +153,9 @@ it('finds an item by its own text', async () => {
     { seed: 2, numRuns: 150 },
   );
 });
+
+it('finds an item by a pasted page of its text', async () => {
+  const text = Array.from({ length: 2_000 }, (_, index) => `${index}x`).join(' ');
+
+  expect(await searchBody(text, text)).toHaveLength(1);
+});

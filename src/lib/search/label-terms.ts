@@ -1,4 +1,4 @@
-import type { SqlExecutor } from '@/lib/database/serialized-database';
+import type { SerializedDatabase, SqlExecutor } from '@/lib/database/serialized-database';
 
 import { createKeywordTerms } from './keyword-terms';
 import type { Clause } from './parse-query';
@@ -38,13 +38,13 @@ const LABEL_NAME = `iif(kind = 'tag',
   (SELECT name FROM tags WHERE id = label_id), (SELECT name FROM categories WHERE id = label_id))`;
 
 /** Tokenises the names of the labels that were added or renamed since the last call. */
-export async function updateLabelTerms(executor: SqlExecutor): Promise<void> {
-  const labels = await executor.query<{ rowId: number; name: string }>(
+export async function updateLabelTerms(transaction: SqlExecutor): Promise<void> {
+  const labels = await transaction.query<{ rowId: number; name: string }>(
     `SELECT row_id AS rowId, ${LABEL_NAME} AS name FROM label_terms WHERE terms IS NULL`,
   );
   if (labels.length === 0) return;
   const rows = labels.map(({ rowId, name }) => [rowId, ` ${createKeywordTerms(name)} `]);
-  await executor.run(
+  await transaction.run(
     'UPDATE label_terms SET terms = value ->> 1 FROM json_each(?) WHERE row_id = value ->> 0',
     [JSON.stringify(rows)],
   );
@@ -52,7 +52,7 @@ export async function updateLabelTerms(executor: SqlExecutor): Promise<void> {
 
 /** Returns, for each clause, the terms of the labels that it matches. */
 export async function findLabelTerms(
-  executor: SqlExecutor,
+  database: SerializedDatabase,
   clauses: readonly Clause[],
 ): Promise<string[][]> {
   const patterns = clauses.flatMap(({ phrases, isPrefix }, clauseIndex) =>
@@ -62,12 +62,12 @@ export async function findLabelTerms(
       return [clauseIndex, isPrefix && !/^[a-z]$/.test(text) ? ` ${text}` : ` ${text} `];
     }),
   );
-  const rows = await executor.query<{ clauseIndex: number | null; term: string }>(MATCH_LABELS, [
+  const rows = await database.query<{ clauseIndex: number | null; term: string }>(MATCH_LABELS, [
     JSON.stringify(patterns),
   ]);
   if (rows.some((row) => row.clauseIndex === null)) {
-    await updateLabelTerms(executor);
-    return findLabelTerms(executor, clauses);
+    await database.runTransaction(updateLabelTerms);
+    return findLabelTerms(database, clauses);
   }
   return clauses.map((_, index) =>
     rows.filter((row) => row.clauseIndex === index).map((row) => row.term),

@@ -8,9 +8,6 @@ export interface Clause {
   isPrefix: boolean;
 }
 
-/** A pasted page still gives a query that runs at once. */
-const MAX_QUERY_LENGTH = 1_000;
-
 /** Double quotes may still be open while the user types. After a digit they mean inches. */
 const QUOTED_TEXT = /(?<!\d)["“”„«「]([^"“”»」]*)(["“”»」]|$)|(?<!\S)'(.+?)(')(?!\S)/gs;
 
@@ -47,7 +44,7 @@ function createWordClauses(foldedText: string): Clause[] {
 
 /** Returns the clauses that an item must all match. Operators and wildcards are ordinary text. */
 export function parseQuery(text: string): Clause[] {
-  const foldedText = foldText(text.trim().slice(0, MAX_QUERY_LENGTH));
+  const foldedText = foldText(text);
   const phraseClauses = Array.from(foldedText.matchAll(QUOTED_TEXT), (match) =>
     createClause(splitWords(match[1] ?? match[3] ?? ''), Boolean(match[2] ?? match[4])),
   );

@@ -1,4 +1,4 @@
-import type { SqlExecutor } from '@/lib/database/serialized-database';
+import type { SerializedDatabase, SqlExecutor } from '@/lib/database/serialized-database';
 
 import { createItemCondition, createRowIdCondition, type SqlCondition } from './filters';
 import { findLabelTerms } from './label-terms';
@@ -45,13 +45,13 @@ async function listBestItemIds(
  * BM25. A common word fills its first page from the titles, and no other match is scored.
  */
 export async function rankByKeyword(
-  executor: SqlExecutor,
+  database: SerializedDatabase,
   clauses: readonly Clause[],
   filters: SearchFilters,
   pageIndex: number,
 ): Promise<RankedPage> {
   if (clauses.length === 0) return { totalCount: 0, itemIds: [] };
-  const labelTerms = await findLabelTerms(executor, clauses);
+  const labelTerms = await findLabelTerms(database, clauses);
   const expression = clauses
     .map(
       (clause, index) => `(${[formatClause(clause), ...(labelTerms[index] ?? [])].join(' OR ')})`,
@@ -62,7 +62,7 @@ export async function rankByKeyword(
     clauses.map((clause) => `title:(${formatClause(clause)})`).join(' AND '),
     filters,
   );
-  const counts = await executor.queryFirst<{ totalCount: number; titleCount: number }>(
+  const counts = await database.queryFirst<{ totalCount: number; titleCount: number }>(
     `SELECT (SELECT count(*) ${all.sql}) AS totalCount, (SELECT count(*) ${inTitle.sql}) AS titleCount`,
     [...all.parameters, ...inTitle.parameters],
   );
@@ -70,7 +70,7 @@ export async function rankByKeyword(
 
   const offset = pageIndex * SEARCH_PAGE_SIZE;
   const itemIds =
-    offset < titleCount ? await listBestItemIds(executor, inTitle, SEARCH_PAGE_SIZE, offset) : [];
+    offset < titleCount ? await listBestItemIds(database, inTitle, SEARCH_PAGE_SIZE, offset) : [];
   const freeCount = SEARCH_PAGE_SIZE - itemIds.length;
   if (freeCount > 0 && totalCount > titleCount) {
     const elsewhere = {
@@ -78,7 +78,7 @@ export async function rankByKeyword(
       parameters: [...all.parameters, ...inTitle.parameters],
     };
     const elsewhereOffset = Math.max(offset - titleCount, 0);
-    itemIds.push(...(await listBestItemIds(executor, elsewhere, freeCount, elsewhereOffset)));
+    itemIds.push(...(await listBestItemIds(database, elsewhere, freeCount, elsewhereOffset)));
   }
   return { totalCount, itemIds };
 }

@@ -1,7 +1,7 @@
 import type { SqlExecutor } from '@/lib/database/serialized-database';
 import { listItemsByIds, type ItemListEntry } from '@/lib/items/list-items';
 import type { Library } from '@/lib/library';
-import { collapseWhitespace } from '@/lib/text/length';
+import { collapseWhitespace, truncateText } from '@/lib/text/length';
 
 import { findBestSentence } from './best-sentence';
 import type { ItemChunk } from './chunk-rows';
@@ -13,6 +13,9 @@ import { readItemTexts, type StoredItemText } from './read-item-texts';
 import type { SearchHit, SearchPage, SearchRequest } from './search-types';
 import { createSection, toPassage, type Section } from './sections';
 import { createSnippet, findTextMatch } from './snippets';
+
+/** A pasted page still gives a query that runs at once. */
+const MAX_QUERY_LENGTH = 1_000;
 
 function createPreviewHit(item: ItemListEntry): SearchHit {
   const snippet = { text: collapseWhitespace(item.preview), highlights: [] };
@@ -76,7 +79,7 @@ async function searchByMeaning(
   library: Library,
   { text, filters }: SearchRequest,
 ): Promise<SearchPage> {
-  const chunks = await rankByMeaning(library, text.trim(), filters);
+  const chunks = await rankByMeaning(library, text, filters);
   const items = await listItemsByIds(
     library.database,
     chunks.map((chunk) => chunk.itemId),
@@ -95,13 +98,14 @@ export async function searchItems(
   pageIndex: number,
 ): Promise<SearchPage> {
   const { database } = library;
-  if (request.text.trim() === '') {
+  const text = truncateText(request.text.trim(), MAX_QUERY_LENGTH);
+  if (text === '') {
     const { totalCount, itemIds } = await rankByDate(database, request.filters, pageIndex);
     return { totalCount, hits: (await listItemsByIds(database, itemIds)).map(createPreviewHit) };
   }
-  if (request.mode === 'meaning') return searchByMeaning(library, request);
+  if (request.mode === 'meaning') return searchByMeaning(library, { ...request, text });
 
-  const clauses = parseQuery(request.text);
+  const clauses = parseQuery(text);
   const { totalCount, itemIds } = await rankByKeyword(
     database,
     clauses,

@@ -1,7 +1,7 @@
 import { alignToCodePoint, type TextRange } from './sentences';
 
-/** A space between two words, or CJK punctuation. No word of `splitWords` spans either. */
-const WORD_BOUNDARY = /[^-\s\d\u00AD] (?=\S)|[。、，]/;
+/** Whitespace or CJK punctuation that no word of `splitWords` spans. */
+const WORD_BOUNDARY = /[^-\s\u00AD] (?=\S)(?!\d{3}\b)|[\w.][\t\r\n]|[。、，]/;
 
 /** Yields consecutive ranges of `minLength` to twice that, which end between words if they can. */
 export function* sliceText(text: string, minLength: number): Generator<TextRange> {
