@@ -48,14 +48,24 @@ export function DeleteDataScreen(): ReactElement {
       <ScreenHeader title={t('deleteData.title')} onBack={navigation.goBack} />
       <ScreenBody
         footer={
-          <Button
-            label={t('deleteData.action')}
-            icon="delete"
-            variant="danger"
-            isBusy={isDeleting}
-            isDisabled={typedWord !== t('deleteData.confirmationWord')}
-            onPress={handleDelete}
-          />
+          <>
+            <TextField
+              label={t('deleteData.confirmationLabel')}
+              value={typedText}
+              onChangeText={setTypedText}
+              autoCapitalize="characters"
+              autoCorrect={false}
+              returnKeyType="done"
+            />
+            <Button
+              label={t('deleteData.action')}
+              icon="delete"
+              variant="danger"
+              isBusy={isDeleting}
+              isDisabled={typedWord !== t('deleteData.confirmationWord')}
+              onPress={handleDelete}
+            />
+          </>
         }
       >
         <AppText role="heading" variant="title">
@@ -81,14 +91,6 @@ export function DeleteDataScreen(): ReactElement {
             onPress={() => navigation.navigate('Export')}
           />
         </ListGroup>
-        <TextField
-          label={t('deleteData.confirmationLabel')}
-          value={typedText}
-          onChangeText={setTypedText}
-          autoCapitalize="characters"
-          autoCorrect={false}
-          returnKeyType="done"
-        />
       </ScreenBody>
     </Screen>
   );

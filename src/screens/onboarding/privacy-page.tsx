@@ -10,23 +10,23 @@ import { SPACING } from '@/constants/theme';
 import { PageHeading } from './page-heading';
 import { PrivacyIllustration } from './privacy-illustration';
 
-const MIN_HEIGHT_FOR_FULL_ILLUSTRATION = 740;
+const MIN_HEIGHT_FOR_FULL_PAGE = 740;
 
 export function PrivacyPage({ onContinue }: { onContinue(): void }): ReactElement {
   const { t } = useTranslation();
-  const { height } = useWindowDimensions();
+  const isCompact = useWindowDimensions().height < MIN_HEIGHT_FOR_FULL_PAGE;
 
   return (
     <ScreenBody footer={<Button label={t('common.continue')} onPress={onContinue} />}>
       <View style={styles.illustration}>
-        <PrivacyIllustration isCompact={height < MIN_HEIGHT_FOR_FULL_ILLUSTRATION} />
+        <PrivacyIllustration isCompact={isCompact} />
       </View>
       <PageHeading
         overline={t('onboarding.privacyOverline')}
         title={t('onboarding.privacyTitle')}
         message={t('onboarding.privacyMessage')}
       />
-      <AppText variant="aside">{t('onboarding.privacyAside')}</AppText>
+      {!isCompact && <AppText variant="aside">{t('onboarding.privacyAside')}</AppText>}
     </ScreenBody>
   );
 }
