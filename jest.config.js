@@ -8,7 +8,8 @@ function createPlatformProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/src/platform/**/*.test.ts'],
-    fakeTimers: { enableGlobally: true },
+    // React's scheduler keeps the setImmediate that it saw at import, so that one must be real.
+    fakeTimers: { enableGlobally: true, doNotFake: ['setImmediate'] },
     setupFiles: ['<rootDir>/test/mock-native-modules.ts'],
     setupFilesAfterEnv: ['<rootDir>/test/fail-on-console-output.ts'],
     moduleNameMapper: {
