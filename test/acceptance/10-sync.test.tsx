@@ -6,6 +6,7 @@ import { addDamagedObject, addNewerObject } from '../../dev/sync/cloud-faults';
 import { createTestServices } from '../create-test-services';
 import { createSyncServices, type MemoryCloud } from '../fakes/sync-fakes';
 import { advanceTime, renderApp } from '../render-app';
+import { seedItem } from '../seed-item';
 import { setUpCloudCopy } from '../sync-device';
 
 const CODE_PATTERN = /^(\w{4} ){13}\w{4}$/;
@@ -17,20 +18,15 @@ function createPhone(cloud: MemoryCloud) {
   return { ...createTestServices(), ...createSyncServices(cloud) };
 }
 
-/** `press` and `toggle` act on the app that was rendered last. */
+/** `press` takes several buttons in order. Like `toggle`, it acts on the app rendered last. */
 async function launchApp(options: RenderOptions) {
   const app = await renderApp(options);
-  async function pressControls(role: 'button' | 'switch', names: (string | RegExp)[]) {
-    for (const name of names) {
-      await app.user.press(await screen.findByRole(role, { name }));
-      await advanceTime();
-    }
-  }
   return {
     ...app,
-    press: (...names: (string | RegExp)[]) => pressControls('button', names),
-    toggle: (name: string) => pressControls('switch', [name]),
-    fill: (label: string, text: string) => app.user.paste(screen.getByLabelText(label), text),
+    async press(...names: (string | RegExp)[]) {
+      for (const name of names) await app.press(name);
+    },
+    toggle: (name: string) => app.press(name, 'switch'),
   };
 }
 
@@ -112,6 +108,17 @@ describe('while sync is on', () => {
     await advanceTime(150_000);
 
     expect(screen.getByText('Encrypted · synced 2 min ago')).toBeOnTheScreen();
+  });
+
+  it('uploads a change at once when the app leaves the screen', async () => {
+    const { library, changeLifecycle, cloudStorage } = await launchSyncedApp();
+    await advanceTime(CHANGE_DELAY_MS);
+    const writeObject = jest.spyOn(cloudStorage, 'writeObject');
+    await seedItem(library);
+
+    await changeLifecycle('background');
+
+    expect(writeObject).toHaveBeenCalledTimes(1);
   });
 
   it('waits while offline and then syncs by itself', async () => {
