@@ -1,6 +1,6 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
-const ES_MODULE_PACKAGES = 'reicon-react-native|immer|react-redux|stemmer';
+const ES_MODULE_PACKAGES = 'reicon-react-native|immer|react-redux|stemmer|@noble';
 
 function createPlatformProject(platform) {
   const [dependencyPattern, ...otherPatterns] = transformIgnorePatterns;

@@ -1,4 +1,4 @@
-import { bytesToHex, hexToBytes } from '@noble/hashes/utils';
+import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
 
 import type { KeyStore } from '@/services/key-store';
 import type { KeyValueStore } from '@/services/key-value-store';

@@ -1,4 +1,4 @@
-import { concatBytes } from '@noble/hashes/utils';
+import { concatBytes } from '@noble/hashes/utils.js';
 import type { z } from 'zod';
 
 import { itemContentSchema } from '@/lib/items/item-content';

@@ -1,4 +1,4 @@
-import { utf8ToBytes } from '@noble/hashes/utils';
+import { utf8ToBytes } from '@noble/hashes/utils.js';
 import dayjs from 'dayjs';
 
 import { listChatMessages } from '@/lib/chat/chat-messages';

@@ -1,4 +1,4 @@
-import { concatBytes } from '@noble/hashes/utils';
+import { concatBytes } from '@noble/hashes/utils.js';
 
 import type { CaptureEndReason, CaptureRequest } from '@/services/audio-capture';
 import type { FileStore } from '@/services/file-store';

@@ -1,4 +1,4 @@
-import { utf8ToBytes } from '@noble/hashes/utils';
+import { utf8ToBytes } from '@noble/hashes/utils.js';
 
 import type { ItemContent } from '@/lib/items/item-content';
 import { FileWriter } from '@/lib/media/file-streams';

@@ -1,4 +1,4 @@
-import { utf8ToBytes } from '@noble/hashes/utils';
+import { utf8ToBytes } from '@noble/hashes/utils.js';
 
 import { readItemDetail, type ItemDetail } from '@/lib/items/item-detail';
 import type { Library } from '@/lib/library';

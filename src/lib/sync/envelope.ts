@@ -1,4 +1,4 @@
-import { concatBytes, utf8ToBytes } from '@noble/hashes/utils';
+import { concatBytes, utf8ToBytes } from '@noble/hashes/utils.js';
 
 import type { Cipher } from '@/services/cipher';
 import { CodedError } from '@/services/coded-error';

@@ -1,4 +1,4 @@
-import { concatBytes } from '@noble/hashes/utils';
+import { concatBytes } from '@noble/hashes/utils.js';
 
 import type { EncryptedObjects } from './encrypted-objects';
 import { deriveUploadId, getSegmentCount, SEGMENT_BYTE_COUNT } from './object-names';

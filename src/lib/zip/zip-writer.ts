@@ -1,4 +1,4 @@
-import { concatBytes, utf8ToBytes } from '@noble/hashes/utils';
+import { concatBytes, utf8ToBytes } from '@noble/hashes/utils.js';
 
 import { FileWriter, readChunks } from '@/lib/media/file-streams';
 import type { FileStore } from '@/services/file-store';
