@@ -25,6 +25,14 @@ export function CreateStep({ recoveryCode, onCreate }: CreateStepProps): ReactEl
   const footer = (
     <>
       {errorMessage && <Notice tone="danger" message={errorMessage} />}
+      <ListGroup>
+        <ListRow
+          title={t('sync.create.saved')}
+          control={
+            <Toggle label={t('sync.create.saved')} isOn={isCodeSaved} onChange={setIsCodeSaved} />
+          }
+        />
+      </ListGroup>
       <Button
         label={t('sync.create.confirm')}
         isDisabled={!isCodeSaved}
@@ -38,14 +46,6 @@ export function CreateStep({ recoveryCode, onCreate }: CreateStepProps): ReactEl
     <ScreenBody footer={footer}>
       <StepHeading title={t('sync.create.title')} message={t('sync.create.message')} />
       <RecoveryCodeCard code={recoveryCode} />
-      <ListGroup>
-        <ListRow
-          title={t('sync.create.saved')}
-          control={
-            <Toggle label={t('sync.create.saved')} isOn={isCodeSaved} onChange={setIsCodeSaved} />
-          }
-        />
-      </ListGroup>
     </ScreenBody>
   );
 }
