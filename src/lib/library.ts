@@ -37,11 +37,16 @@ export async function openLibrary(
   getCurrentTime: () => number = () => Date.now(),
 ): Promise<Library> {
   const database = await prepareDatabase(await openDatabase());
+  const deviceId = await loadDeviceId(database, createId).catch(async (error: unknown) => {
+    // A retry opens a new connection.
+    await database.close();
+    throw error;
+  });
   return {
     database,
     fileStore,
     localAI,
-    deviceId: await loadDeviceId(database, createId),
+    deviceId,
     modelMutex: new Mutex(),
     reservedPaths: new Map(),
     createId,

@@ -17,6 +17,8 @@ export const api = createApi({
   tagTypes: CACHE_TAGS,
   // SQLite is the source of truth, so rows leave memory when no screen shows them.
   keepUnusedDataFor: 0,
+  // The default waits until no request is pending, and a model download is pending for minutes.
+  invalidationBehavior: 'immediately',
   endpoints: () => ({}),
 });
 

@@ -6,7 +6,8 @@ import { JobQueue } from '@/lib/jobs/job-queue';
 import { openLibrary } from '@/lib/library';
 import type { Services } from '@/services/services';
 
-import { handleJobComplete, refreshAIAvailability, startAIListeners } from './ai/ai-listeners';
+import { startAIListeners } from './ai/ai-listeners';
+import { createJobQueueListener } from './ai/job-queue-listener';
 import { api } from './api';
 import type { StoreDependencies } from './dependencies';
 import { startLockListeners } from './lock/lock-listeners';
@@ -34,10 +35,10 @@ export async function createAppRuntime(services: Services): Promise<AppRuntime> 
   // A full disk must not keep the library from opening.
   await deleteEmptyDrafts(library.database).catch(() => undefined);
 
-  const jobQueue = new JobQueue(library, {
-    onJobComplete: (job) => store.dispatch(handleJobComplete(job)),
-    onModelUnavailable: () => void store.dispatch(refreshAIAvailability()),
-  });
+  const jobQueue = new JobQueue(
+    library,
+    createJobQueueListener(() => store.dispatch),
+  );
   const dependencies = {
     services,
     library,

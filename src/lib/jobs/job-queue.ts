@@ -10,6 +10,8 @@ const MAX_RETRY_DELAY_MS = 300_000;
 
 export interface JobQueueListener {
   onJobComplete(job: Job): void;
+  /** No job is left that can run now. */
+  onIdle?(): void;
   /** The generator reported that it is no longer available. */
   onModelUnavailable(): void;
 }
@@ -56,6 +58,7 @@ export class JobQueue {
       await this.runJobs().catch(() => this.scheduleRetry());
     } while (this.hasWakeRequest);
     this.activeRun = null;
+    this.listener.onIdle?.();
   }
 
   private async runJobs(): Promise<void> {

@@ -18,12 +18,20 @@ export async function updateAIStatus(transaction: SqlExecutor, itemId: string): 
   );
 }
 
-/** Moves the items that wait to be organised between `pending` and `unsupported`. */
-export function storeAIAvailability(library: Library, isAvailable: boolean): Promise<void> {
+/**
+ * Moves the items that wait to be organised between `pending` and `unsupported`.
+ * Returns false when `isAvailable` was stored already.
+ */
+export function storeAIAvailability(library: Library, isAvailable: boolean): Promise<boolean> {
   const statuses = isAvailable ? ['pending', 'unsupported'] : ['unsupported', 'pending'];
   return library.database.runTransaction(async (transaction) => {
-    await transaction.run('UPDATE device SET is_ai_available = ?', [Number(isAvailable)]);
+    const changedRow = await transaction.queryFirst(
+      'UPDATE device SET is_ai_available = ? WHERE is_ai_available <> ? RETURNING id',
+      [Number(isAvailable), Number(isAvailable)],
+    );
+    if (!changedRow) return false;
     await transaction.run('UPDATE items SET ai_status = ? WHERE ai_status = ?', statuses);
+    return true;
   });
 }
 

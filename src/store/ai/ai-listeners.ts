@@ -1,4 +1,3 @@
-import type { Job } from '@/lib/jobs/job-rows';
 import { storeAIAvailability } from '@/lib/organise/ai-status';
 import { enqueueStaleEmbeddings } from '@/lib/search/embed-chunks';
 import { api, isCompletedMutation } from '@/store/api';
@@ -25,14 +24,6 @@ export function refreshAIAvailability(): AppThunk<Promise<void>> {
   };
 }
 
-export function handleJobComplete(job: Job): AppThunk {
-  return (dispatch) => {
-    dispatch(
-      api.util.invalidateTags(job.kind === 'organise' ? ['Items', 'Labels'] : ['Embeddings']),
-    );
-  };
-}
-
 export function startAIListeners(startListening: StartListening): void {
   startListening({
     predicate: isLaunchOrForeground,
@@ -47,12 +38,11 @@ export function startAIListeners(startListening: StartListening): void {
     actionCreator: aiAvailabilityChecked,
     async effect({ payload }, { dispatch, getOriginalState, extra: { library, jobQueue } }) {
       const wasAvailable = getOriginalState().ai.availability?.isAvailable;
-      if (wasAvailable !== payload.isAvailable) {
-        await storeAIAvailability(library, payload.isAvailable);
-        dispatch(api.util.invalidateTags(['Items']));
-        if (payload.isAvailable) jobQueue.resume();
-      }
+      // Runs at every check, so a write that fails on a full disk is repeated.
+      const hasChanged = await storeAIAvailability(library, payload.isAvailable);
+      if (hasChanged) dispatch(api.util.invalidateTags(['Items']));
       if (!payload.isAvailable) return;
+      if (!wasAvailable) jobQueue.resume();
       await enqueueStaleEmbeddings(library);
       dispatch(api.util.invalidateTags(['Embeddings']));
       jobQueue.wake();

@@ -3,7 +3,7 @@ import { addListener, isAnyOf, removeListener } from '@reduxjs/toolkit';
 import { answerQuestion } from '@/lib/ask/answer-question';
 import { getErrorCode } from '@/services/coded-error';
 import { refreshAIAvailability } from '@/store/ai/ai-listeners';
-import { api } from '@/store/api';
+import { chatApi } from '@/store/chat-api';
 import { appUnmounted } from '@/store/lifecycle-slice';
 import { checkQuestionAllowed, questionAnswered } from '@/store/quota/quota-thunks';
 import type { AppThunk } from '@/store/store-types';
@@ -34,9 +34,9 @@ function requestAnswer({ text, scopeItemId }: Question): AppThunk<Promise<void>>
         onProgress: (progress) => dispatch(questionProgressed(progress)),
       });
       if (outcome === 'answered') dispatch(questionAnswered());
-      dispatch(api.util.invalidateTags(['Chat']));
+      dispatch(chatApi.util.invalidateTags(['Chat']));
       // The question stays on screen until the stored thread shows it.
-      await Promise.all(dispatch(api.util.getRunningQueriesThunk()));
+      await dispatch(chatApi.util.getRunningQueryThunk('listThreadMessages', undefined));
       dispatch(questionClosed());
     } catch (error) {
       dispatch(questionFailed(getErrorCode(error)));
