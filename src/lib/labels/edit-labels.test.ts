@@ -3,7 +3,7 @@ import { readItemDetail } from '@/lib/items/item-detail';
 import { createTestLibrary } from '../../../test/create-test-library';
 import { seedItem } from '../../../test/seed-item';
 import { createLabel, deleteLabel, mergeLabel, renameLabel } from './edit-labels';
-import { findLabelByName } from './label-rows';
+import { findLabelByName, insertLabelIfMissing } from './label-rows';
 import { countUncategorisedItems, listLabels } from './list-labels';
 
 let library;
@@ -108,4 +108,14 @@ it('starts a category empty when it takes the name of a deleted one', async () =
   await deleteLabel(library, 'category', await findId('category', 'Minutes'));
   await createLabel(library, 'category', 'Minutes');
   expect(await readCounts('category')).toEqual({ Minutes: 0 });
+});
+
+it('follows a merge that arrived before its target', async () => {
+  await seedItem(library, { categoryName: 'Trips' });
+  await mergeLabel(library, 'category', await findId('category', 'Trips'), 'late-id');
+
+  const target = { id: 'late-id', name: 'Travel', isCreatedByAI: false };
+  await insertLabelIfMissing(library.database, 'category', target);
+
+  expect(await readCounts('category')).toEqual({ Travel: 1 });
 });

@@ -44,17 +44,18 @@ export async function insertLabelIfMissing(
 ): Promise<void> {
   const table = LABEL_TABLES[kind];
   const key = getLabelKey(label.name);
-  const rowsWithKey = await transaction.query<{ id: string }>(
-    `SELECT id FROM ${table} WHERE name_key = ? OR id = ?`,
-    [key, label.id],
+  // Sync and restore can deliver a merge before the label that is its target.
+  const relatedRows = await transaction.query<{ id: string }>(
+    `SELECT id FROM ${table} WHERE id = ? OR name_key = ? OR merged_into_id = ?`,
+    [label.id, key, label.id],
   );
-  if (rowsWithKey.some((row) => row.id === label.id)) return;
+  if (relatedRows.some((row) => row.id === label.id)) return;
 
   await transaction.run(
     `INSERT INTO ${table} (id, name, name_key, created_by_ai, resolved_id) VALUES (?, ?, ?, ?, ?)`,
     [label.id, label.name, key, Number(label.isCreatedByAI), label.id],
   );
-  if (rowsWithKey.length > 0) await resolveLabels(transaction, kind);
+  if (relatedRows.length > 0) await resolveLabels(transaction, kind);
 }
 
 /** A retired id is never reused, so a name that returns takes the id of its next generation. */

@@ -14,6 +14,8 @@ export const workProfileSchema = z.object({
   duties: z.string(),
 });
 
+export const WORK_PROFILE_FIELDS = workProfileSchema.keyof().options;
+
 export type WorkProfile = z.infer<typeof workProfileSchema>;
 
 export const EMPTY_WORK_PROFILE: WorkProfile = {
@@ -41,10 +43,15 @@ export async function writeWorkProfile(
   );
 }
 
+/** Each field is its own sync record, so a change to one never replaces another device's field. */
 export function saveWorkProfile(library: Library, profile: WorkProfile): Promise<void> {
   return library.database.runTransaction(async (transaction) => {
+    const stored = await readWorkProfile(transaction);
     await writeWorkProfile(transaction, profile);
-    await markRecordChanged(transaction, 'profile', 'profile', library.getCurrentTime());
+    for (const field of WORK_PROFILE_FIELDS) {
+      if (profile[field] === stored[field]) continue;
+      await markRecordChanged(transaction, 'profile', field, library.getCurrentTime());
+    }
   });
 }
 
