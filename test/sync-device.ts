@@ -79,10 +79,3 @@ export async function createDevicePair() {
 export function listPaths(cloud: MemoryCloud, type: 'r' | 'm'): string[] {
   return [...cloud.keys()].filter((path) => path.includes(`-${type}`));
 }
-
-export function spyOnTransfers({ services: { cloudStorage } }: SyncDevice) {
-  return {
-    read: jest.spyOn(cloudStorage, 'readObject'),
-    write: jest.spyOn(cloudStorage, 'writeObject'),
-  };
-}

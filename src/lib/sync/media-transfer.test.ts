@@ -1,12 +1,8 @@
 import { CodedError } from '@/services/coded-error';
 
 import { seedItem } from '../../../test/seed-item';
-import {
-  createDevicePair,
-  listPaths,
-  spyOnTransfers,
-  type SyncDevice,
-} from '../../../test/sync-device';
+import { spyOnTransfers } from '../../../test/spy-on-transfers';
+import { createDevicePair, listPaths, type SyncDevice } from '../../../test/sync-device';
 import { SEGMENT_BYTE_COUNT } from './object-names';
 
 /** Saves an item whose audio fills three segments, and returns the audio's path and bytes. */

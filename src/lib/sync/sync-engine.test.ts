@@ -6,12 +6,12 @@ import { EMPTY_WORK_PROFILE, saveWorkProfile } from '@/lib/profile/work-profile'
 import { addNewerObject } from '../../../dev/sync/cloud-faults';
 import { runQueuedJobs } from '../../../test/create-test-library';
 import { editItem, seedItem } from '../../../test/seed-item';
+import { spyOnTransfers } from '../../../test/spy-on-transfers';
 import {
   createDevicePair,
   DAY_MS,
   listPaths,
   readSyncedContent,
-  spyOnTransfers,
   type SyncDevice,
 } from '../../../test/sync-device';
 import { openEnvelope } from './envelope';
