@@ -24,6 +24,7 @@ export function createTestServices() {
     keyValueStore: new MemoryKeyValueStore(),
     fileStore,
     localAI: Object.assign(speechRecognizer, createFakeEngines()),
+    systemAppearance: { setColorScheme: jest.fn() },
     systemSettings: { openAppSettings: jest.fn(async () => {}) },
     ...recordingFakes,
     ...createAccountFakes(fileStore),

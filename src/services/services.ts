@@ -9,6 +9,7 @@ import type { PdfRenderer } from './pdf-renderer';
 import type { RecordingServices } from './recording-services';
 import type { ScanServices } from './scan-services';
 import type { SyncServices } from './sync-services';
+import type { SystemAppearance } from './system-appearance';
 import type { SystemSettings } from './system-settings';
 import type { TransferServices } from './transfer-services';
 
@@ -25,5 +26,6 @@ export interface Services
   localAI: LocalAI;
   billing: BillingService;
   pdfRenderer: PdfRenderer;
+  systemAppearance: SystemAppearance;
   systemSettings: SystemSettings;
 }
