@@ -3,6 +3,7 @@ import type { z } from 'zod';
 
 import { itemContentSchema } from '@/lib/items/item-content';
 import type { ChunkHandler } from '@/lib/media/file-streams';
+import { MEDIA_DIRECTORY } from '@/lib/media/media-files';
 import { readZipEntries, type ZipEntry } from '@/lib/zip/zip-directory';
 import { extractEntry } from '@/lib/zip/zip-entry';
 import { ZIP_ERROR_CODES } from '@/lib/zip/zip-format';
@@ -77,7 +78,10 @@ export class ArchiveReader {
   }
 
   listMediaPaths(): string[] {
-    return [...this.entries.keys()].filter((name) => mediaPathSchema.safeParse(name).success);
+    // The prefix test comes first, because a failed parse is slow and most entries would fail.
+    return [...this.entries.keys()].filter(
+      (name) => name.startsWith(MEDIA_DIRECTORY) && mediaPathSchema.safeParse(name).success,
+    );
   }
 
   sumSizes(names: readonly string[]): number {

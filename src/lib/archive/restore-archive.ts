@@ -4,7 +4,7 @@ import { getMediaPaths } from '@/lib/items/item-content';
 import type { Library } from '@/lib/library';
 import { FileWriter } from '@/lib/media/file-streams';
 import { runWithReservedFiles } from '@/lib/media/media-files';
-import { readWorkProfile, writeWorkProfile, type WorkProfile } from '@/lib/profile/work-profile';
+import { readWorkProfile, WORK_PROFILE_FIELDS, writeWorkProfile } from '@/lib/profile/work-profile';
 import { deleteTemporaryDirectory } from '@/lib/share/temporary-directory';
 import { markRecordChanged } from '@/lib/sync/record-changes';
 import type { FileStore } from '@/services/file-store';
@@ -14,7 +14,7 @@ import { requireFreeSpace } from './free-space';
 import type { OpenedArchive } from './open-archive';
 import { ITEM_WORK_BYTES, ProgressTracker, type TaskOptions } from './progress-tracker';
 import { restoreChatMessage } from './restore-chat';
-import { restoreItem, type ItemOutcome } from './restore-item';
+import { listConflictCopyIds, restoreItem, type ItemOutcome } from './restore-item';
 import { LabelRestorer } from './restore-labels';
 
 /** Text is stored in its rows, in the search index, and once more of each in the write-ahead log. */
@@ -61,12 +61,12 @@ async function fillEmptyProfileFields(
   { libraryRecord, manifest }: OpenedArchive,
 ): Promise<void> {
   const profile = { ...(await readWorkProfile(transaction)) };
-  const fields = Object.keys(profile) as (keyof WorkProfile)[];
-  const openFields = fields.filter((field) => !profile[field] && libraryRecord.profile[field]);
-  if (openFields.length === 0) return;
-  for (const field of openFields) profile[field] = libraryRecord.profile[field];
-  await writeWorkProfile(transaction, profile);
-  await markRecordChanged(transaction, 'profile', 'profile', manifest.exportedAt);
+  for (const field of WORK_PROFILE_FIELDS) {
+    if (profile[field] || !libraryRecord.profile[field]) continue;
+    profile[field] = libraryRecord.profile[field];
+    await writeWorkProfile(transaction, profile);
+    await markRecordChanged(transaction, 'profile', field, manifest.exportedAt);
+  }
 }
 
 async function writeRecords(
@@ -81,13 +81,15 @@ async function writeRecords(
   await labelRestorer.restoreLabels('tag');
   await fillEmptyProfileFields(transaction, archive);
 
+  const conflictCopyIds = await listConflictCopyIds(transaction);
+  const context = { transaction, labelRestorer, conflictCopyIds, currentTime };
   const result = { added: 0, conflict: 0, existing: 0 };
   for (const name of archive.itemRecordNames) {
     const record = await reader.readRecord(name, itemRecordSchema);
     for (const path of getMediaPaths(record.content)) {
       if (!record.missingMediaPaths.includes(path)) reader.requireEntry(path);
     }
-    result[await restoreItem({ transaction, labelRestorer, currentTime }, record)] += 1;
+    result[await restoreItem(context, record)] += 1;
     await tracker.advance(ITEM_WORK_BYTES);
   }
   for (const name of archive.chatRecordNames) {

@@ -15,6 +15,8 @@ export type ItemOutcome = 'added' | 'conflict' | 'existing';
 export interface RestoreContext {
   transaction: SqlExecutor;
   labelRestorer: LabelRestorer;
+  /** The result of `listConflictCopyIds` before the first item was restored. */
+  conflictCopyIds: ReadonlyMap<string, readonly string[]>;
   currentTime: number;
 }
 
@@ -30,11 +32,36 @@ export async function resolveItemId(executor: SqlExecutor, archivedId: string): 
   return id;
 }
 
+/** Returns the ids of the conflict copies, by the id that their original has or would return as. */
+export async function listConflictCopyIds(executor: SqlExecutor): Promise<Map<string, string[]>> {
+  const rows = await executor.query<{ id: string; conflict_of_id: string }>(
+    'SELECT id, conflict_of_id FROM items WHERE conflict_of_id IS NOT NULL',
+  );
+  const copyIds = new Map<string, string[]>();
+  for (const row of rows) {
+    const originalId = await resolveItemId(executor, row.conflict_of_id);
+    copyIds.set(originalId, [...(copyIds.get(originalId) ?? []), row.id]);
+  }
+  return copyIds;
+}
+
 /** A summary is text when the user wrote it on both sides. */
 function hasSameText(first: ItemContent, second: ItemContent): boolean {
   const summaries = new Set([first.edits.summary, second.edits.summary]);
   const hasSameSummary = summaries.size === 1 || summaries.has(undefined);
   return first.title === second.title && first.body === second.body && hasSameSummary;
+}
+
+/** Sync turns a restored item into a conflict copy when it meets a later edit or a deletion. */
+async function hasCopyWithText(
+  { transaction, conflictCopyIds }: RestoreContext,
+  content: ItemContent,
+): Promise<boolean> {
+  for (const id of conflictCopyIds.get(content.id) ?? []) {
+    const copy = await readItemContent(transaction, id);
+    if (copy && hasSameText(copy, content)) return true;
+  }
+  return false;
 }
 
 /** Marks the version with its own time, so that an old export never outranks newer synced text. */
@@ -132,7 +159,8 @@ export async function restoreItem(
   const record = { ...archivedRecord, content };
 
   const local = await readItemContent(transaction, content.id);
-  if (!local) return addItem(context, record);
-  if (hasSameText(local, content)) return fillOpenFields(context, record, local);
-  return keepBothVersions(context, record, local);
+  if (local && hasSameText(local, content)) return fillOpenFields(context, record, local);
+  const isKnownId = local !== null || content.id !== id;
+  if (isKnownId && (await hasCopyWithText(context, content))) return 'existing';
+  return local ? keepBothVersions(context, record, local) : addItem(context, record);
 }

@@ -26,18 +26,14 @@ export class LabelRestorer {
     const labels = [...this.archivedLabels[kind].values()];
     const inactiveLabels = labels.filter((label) => label.resolvedId !== label.id);
     const targetIds = new Set(inactiveLabels.flatMap((row) => [row.mergedIntoId, row.resolvedId]));
-    const addedLabels: ArchivedLabel[] = [];
     for (const label of labels) {
       const isPlainAITag =
         kind === 'tag' && label.isCreatedByAI && !label.isRetired && !targetIds.has(label.id);
       if (isPlainAITag || (await readLabel(this.transaction, kind, label.id))) continue;
       await this.addLabel(kind, label);
-      addedLabels.push(label);
-    }
-    // A merge resolves only once its target exists.
-    for (const { id, mergedIntoId } of addedLabels.filter((label) => label.isRetired)) {
-      await retireLabel(this.transaction, kind, id, mergedIntoId);
-      await markRecordChanged(this.transaction, `${kind}Merge`, id, this.exportedAt);
+      if (!label.isRetired) continue;
+      await retireLabel(this.transaction, kind, label.id, label.mergedIntoId);
+      await markRecordChanged(this.transaction, `${kind}Merge`, label.id, this.exportedAt);
     }
   }
 

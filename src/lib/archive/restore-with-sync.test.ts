@@ -3,8 +3,17 @@ import { deleteItem } from '@/lib/items/delete-item';
 import { createLabel } from '@/lib/labels/edit-labels';
 import { EMPTY_WORK_PROFILE, saveWorkProfile } from '@/lib/profile/work-profile';
 
-import { exportBytes, restoreBytes, seedAnswer } from '../../../test/archive-helpers';
-import { createTestLibrary, runQueuedJobs } from '../../../test/create-test-library';
+import {
+  exportBytes,
+  readLibraryState,
+  restoreBytes,
+  seedAnswer,
+} from '../../../test/archive-helpers';
+import {
+  createTestLibrary,
+  runQueuedJobs,
+  type TestLibrary,
+} from '../../../test/create-test-library';
 import { editItem, seedItem } from '../../../test/seed-item';
 import { createDevicePair, DAY_MS, readSyncedContent } from '../../../test/sync-device';
 
@@ -94,3 +103,45 @@ it('makes one item when two devices restore the same export', async () => {
 
   expect(await deviceA.readItems()).toHaveLength(1);
 });
+
+describe.each<[string, (library: TestLibrary, itemId: string) => Promise<unknown>, string[]]>([
+  ['unchanged', async () => {}, ['First']],
+  [
+    'edited',
+    (library, itemId) => editItem(library, itemId, { body: 'Second' }),
+    ['First', 'Second'],
+  ],
+  ['deleted', deleteItem, ['First']],
+])(
+  'an empty phone that restores and then syncs an item %s since',
+  (_name, change, expectedBodies) => {
+    async function restoreAndSync() {
+      const { deviceA, deviceB, syncBoth } = await createDevicePair();
+      const itemId = await seedItem(deviceA.library, { body: 'First', pageTexts: ['Page'] });
+      const archive = await exportBytes(deviceA.library);
+      await deviceA.sync();
+      deviceA.clock.currentTime += DAY_MS;
+      await change(deviceA.library, itemId);
+      await deviceA.sync();
+      await restoreBytes(deviceB.library, archive);
+      await syncBoth();
+      return { deviceA, deviceB, archive };
+    }
+
+    it('gives the other device each text once', async () => {
+      const { deviceA } = await restoreAndSync();
+
+      const bodies = (await deviceA.readItems()).map((item) => item.body);
+      expect(bodies.sort()).toEqual(expectedBodies);
+    });
+
+    it('changes nothing in a second restore', async () => {
+      const { deviceB, archive } = await restoreAndSync();
+      const expectedState = await readLibraryState(deviceB.library);
+
+      await restoreBytes(deviceB.library, archive);
+
+      expect(await readLibraryState(deviceB.library)).toEqual(expectedState);
+    });
+  },
+);

@@ -46,8 +46,8 @@ export function computeCrc32(bytes: Uint8Array, previousCrc = 0): number {
 
   let crc = ~previousCrc;
   for (let index = 0; index < wordCount; index += 1) {
-    crc ^= words[index]!;
-    crc = lowTable[crc & 0xffff]! ^ highTable[crc >>> 16]!;
+    const word = words[index]! ^ crc;
+    crc = lowTable[word & 0xffff]! ^ highTable[word >>> 16]!;
   }
   for (const byte of bytes.subarray(wordCount * 4)) {
     crc = byteTable[(crc ^ byte) & 0xff]! ^ (crc >>> 8);
