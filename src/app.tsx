@@ -1,7 +1,7 @@
 import './locales/i18n';
 
 import * as SplashScreen from 'expo-splash-screen';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -60,12 +60,11 @@ function AppContent(): ReactElement {
 }
 
 interface LaunchProps extends AppProps {
-  isRelaunch: boolean;
   onClosed(): void;
 }
 
 /** One run of the app, from opening the library to closing it. */
-function Launch({ services, onReady, isRelaunch, onClosed }: LaunchProps): ReactNode {
+function Launch({ services, onReady, onClosed }: LaunchProps): ReactElement {
   const startup = useStartup(services, onReady);
 
   if (startup.status === 'ready') {
@@ -81,8 +80,6 @@ function Launch({ services, onReady, isRelaunch, onClosed }: LaunchProps): React
     );
   }
 
-  // The splash screen covers only the first launch.
-  if (startup.status === 'loading' && !isRelaunch) return null;
   return (
     <ThemeProvider appearance="system">
       {startup.status === 'failed' ? (
@@ -103,12 +100,7 @@ export function App(props: AppProps): ReactElement {
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
         <KeyboardProvider>
-          <Launch
-            key={launchIndex}
-            {...props}
-            isRelaunch={launchIndex > 0}
-            onClosed={() => setLaunchIndex(launchIndex + 1)}
-          />
+          <Launch key={launchIndex} {...props} onClosed={() => setLaunchIndex(launchIndex + 1)} />
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -1,7 +1,22 @@
 import dayjs from 'dayjs';
-import { useEffect, useState } from 'react';
+import { useSyncExternalStore } from 'react';
 
 const CHECK_INTERVAL_MS = 30_000;
+
+// Every row of a list subscribes, so all subscribers share one timer.
+const listeners = new Set<() => void>();
+let timer: ReturnType<typeof setInterval> | undefined;
+
+function subscribeToClock(listener: () => void): () => void {
+  if (listeners.size === 0) {
+    timer = setInterval(() => listeners.forEach((notify) => notify()), CHECK_INTERVAL_MS);
+  }
+  listeners.add(listener);
+  return () => {
+    listeners.delete(listener);
+    if (listeners.size === 0) clearInterval(timer);
+  };
+}
 
 function getCurrentHour(): number {
   return dayjs().startOf('hour').valueOf();
@@ -9,10 +24,5 @@ function getCurrentHour(): number {
 
 /** Returns the start of the current hour, and renders again when that changes. */
 export function useCurrentHour(): number {
-  const [hour, setHour] = useState(getCurrentHour);
-  useEffect(() => {
-    const timer = setInterval(() => setHour(getCurrentHour()), CHECK_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, []);
-  return hour;
+  return useSyncExternalStore(subscribeToClock, getCurrentHour);
 }

@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import type { ItemSource } from '@/lib/items/item-content';
 import { formatDuration } from '@/lib/text/duration';
 
+import { useCurrentHour } from './use-current-hour';
+
 interface ItemCaptions {
   /** The page count or the length of the recording, or null for a note. */
   formatExtent(item: { pageCount: number; durationSec: number }): string | null;
@@ -19,12 +21,12 @@ export function joinCaptions(...captions: (string | null | false)[]): string {
 
 export function useItemCaptions(): ItemCaptions {
   const { t } = useTranslation();
+  // The React Compiler would keep a caption made from `dayjs()` past midnight.
+  const now = dayjs(useCurrentHour());
 
   function formatDateTime(time: number): string {
     const date = dayjs(time);
-    return date.format(
-      t(date.isSame(dayjs(), 'year') ? 'dates.dateTime' : 'dates.dateTimeWithYear'),
-    );
+    return date.format(t(date.isSame(now, 'year') ? 'dates.dateTime' : 'dates.dateTimeWithYear'));
   }
 
   return {
@@ -35,10 +37,10 @@ export function useItemCaptions(): ItemCaptions {
     },
     formatListDate(time) {
       const date = dayjs(time);
-      const ageInDays = dayjs().startOf('day').diff(date.startOf('day'), 'day');
+      const ageInDays = now.startOf('day').diff(date.startOf('day'), 'day');
       if (ageInDays === 0) return date.format(t('dates.time'));
       if (ageInDays > 0 && ageInDays < 7) return date.format(t('dates.weekday'));
-      return date.format(t(date.isSame(dayjs(), 'year') ? 'dates.date' : 'dates.dateWithYear'));
+      return date.format(t(date.isSame(now, 'year') ? 'dates.date' : 'dates.dateWithYear'));
     },
     formatFallbackTitle: ({ source, createdAt }) =>
       t('items.fallbackTitle', { source: t(`sources.${source}`), date: formatDateTime(createdAt) }),

@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { OverlayProvider } from '@/components/organisms/overlay-provider';
 import { useTheme } from '@/hooks/use-theme';
@@ -34,6 +35,7 @@ export function RootNavigator(): ReactElement {
   const { colors, scheme } = useTheme();
   const isOnboarded = useAppSelector((state) => state.settings.onboarded);
   const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
+  const captureAnimation = useReducedMotion() ? 'fade' : 'slide_from_bottom';
 
   return (
     <NavigationContainer
@@ -41,11 +43,12 @@ export function RootNavigator(): ReactElement {
       documentTitle={{ enabled: false }}
     >
       <OverlayProvider>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {/* Swipe back starts at the edge, because it would otherwise take a seek or a pan on iOS 26. */}
+        <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
           {isOnboarded ? (
             <>
               <Stack.Screen name="Tabs" component={TabNavigator} options={{ animation: 'fade' }} />
-              <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
+              <Stack.Group screenOptions={{ animation: captureAnimation }}>
                 <Stack.Screen name="Scan" component={ScanScreen} />
                 <Stack.Screen name="Record" component={RecordScreen} />
               </Stack.Group>

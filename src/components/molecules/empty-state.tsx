@@ -31,11 +31,10 @@ export function EmptyState({
   illustration,
   children,
 }: EmptyStateProps): ReactElement {
+  const picture = illustration ?? (icon && <IconTile icon={icon} source={source} size={72} />);
   return (
     <FadeIn style={styles.container}>
-      <View style={styles.illustration}>
-        {illustration ?? (icon && <IconTile icon={icon} source={source} size={72} />)}
-      </View>
+      {picture && <View style={styles.illustration}>{picture}</View>}
       <AppText role="heading" variant="title" isCentered style={styles.text}>
         {title}
       </AppText>

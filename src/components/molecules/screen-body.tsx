@@ -1,9 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GUTTER, SPACING } from '@/constants/theme';
+import { useTheme } from '@/hooks/use-theme';
 
 interface ScreenBodyProps {
   children: ReactNode;
@@ -12,20 +13,32 @@ interface ScreenBodyProps {
   contentStyle?: StyleProp<ViewStyle>;
 }
 
-/** The scrolling content of a stack screen, within the gutters. It shrinks for the keyboard. */
+/** The scrolling content of a stack screen, within the gutters. It keeps the focused input in view. */
 export function ScreenBody({ children, footer, contentStyle }: ScreenBodyProps): ReactElement {
-  const bottomPadding = { paddingBottom: Math.max(useSafeAreaInsets().bottom, SPACING.lg) };
+  const { colors } = useTheme();
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.lg);
+  const [footerHeight, setFooterHeight] = useState(0);
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-      <ScrollView
+    <View style={styles.fill}>
+      <KeyboardAwareScrollView
+        bottomOffset={(footer ? footerHeight : 0) + SPACING.lg}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, !footer && bottomPadding, contentStyle]}
+        contentContainerStyle={[styles.content, !footer && { paddingBottom }, contentStyle]}
       >
         {children}
-      </ScrollView>
-      {footer && <View style={[styles.footer, bottomPadding]}>{footer}</View>}
-    </KeyboardAvoidingView>
+      </KeyboardAwareScrollView>
+      {footer && (
+        <KeyboardStickyView
+          // The keyboard covers the home bar, so the padding for it goes behind the keyboard.
+          offset={{ opened: paddingBottom - SPACING.sm }}
+          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          style={[styles.footer, { paddingBottom, backgroundColor: colors.background }]}
+        >
+          {footer}
+        </KeyboardStickyView>
+      )}
+    </View>
   );
 }
 

@@ -1,10 +1,12 @@
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { Easing, Keyboard, StyleSheet, View } from 'react-native';
+import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
 import { Modalize } from 'react-native-modalize';
-import { useReducedMotion } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MOTION, RADII, SPACING } from '@/constants/theme';
+import { useIsCovered } from '@/hooks/use-is-covered';
 import { useTheme } from '@/hooks/use-theme';
 
 interface BottomSheetProps {
@@ -16,6 +18,13 @@ interface BottomSheetProps {
   children: ReactNode;
 }
 
+/** Modalize's own avoidance misses a keyboard that was already open when the sheet mounted. */
+function KeyboardSpacer(): ReactElement {
+  const { height: keyboardOffset } = useReanimatedKeyboardAnimation();
+  const style = useAnimatedStyle(() => ({ height: Math.abs(keyboardOffset.get()) }));
+  return <Animated.View style={style} />;
+}
+
 /** Covers its parent, so it is mounted at the root. Screens open one with `useOverlays`. */
 export function BottomSheet({
   isOpen,
@@ -25,18 +34,20 @@ export function BottomSheet({
 }: BottomSheetProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const isCovered = useIsCovered();
   const modalize = useRef<Modalize>(null);
   const isShown = useRef(false);
   const duration = useReducedMotion() ? 0 : MOTION.durationMs.normal;
   const animation = { timing: { duration, easing: Easing.bezier(...MOTION.bezier) } };
 
   useEffect(() => {
-    if (isOpen === isShown.current) return;
+    // A sheet that opened under the lock would take Android's Back and close unseen.
+    if (isOpen === isShown.current || (isOpen && isCovered)) return;
     isShown.current = isOpen;
     Keyboard.dismiss();
     if (isOpen) modalize.current?.open();
     else modalize.current?.close();
-  }, [isOpen]);
+  }, [isOpen, isCovered]);
 
   function handleClose(): void {
     if (!isShown.current) return;
@@ -47,7 +58,9 @@ export function BottomSheet({
 
   return (
     <View
-      aria-modal={isOpen}
+      // A flattened view would lose the escape gesture.
+      collapsable={false}
+      accessibilityViewIsModal={isOpen}
       aria-hidden={!isOpen}
       onAccessibilityEscape={onDismiss}
       style={[StyleSheet.absoluteFill, { pointerEvents: isOpen ? 'auto' : 'none' }]}
@@ -55,14 +68,16 @@ export function BottomSheet({
       <Modalize
         ref={modalize}
         adjustToContentHeight
-        avoidKeyboardLikeIOS
+        disableScrollIfPossible={false}
+        avoidKeyboardLikeIOS={false}
+        FooterComponent={<KeyboardSpacer />}
         handlePosition="inside"
         modalTopOffset={insets.top}
         openAnimationConfig={animation}
         closeAnimationConfig={animation}
         onClose={handleClose}
         onClosed={onClosed}
-        scrollViewProps={{ keyboardShouldPersistTaps: 'handled' }}
+        scrollViewProps={{ keyboardShouldPersistTaps: 'handled', alwaysBounceVertical: false }}
         modalStyle={[styles.sheet, { backgroundColor: colors.surface }]}
         handleStyle={[styles.handle, { backgroundColor: colors.track }]}
         overlayStyle={{ backgroundColor: colors.scrim }}

@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { IsCoveredContext, useIsCovered } from '@/hooks/use-is-covered';
+
 interface CoverableProps {
   /** A full-screen view that replaces `children`, or null to show them. */
   cover: ReactNode;
@@ -10,6 +12,7 @@ interface CoverableProps {
 /** Under a cover, `children` stay mounted but are hidden from sight, touch and screen readers. */
 export function Coverable({ cover, children }: CoverableProps): ReactElement {
   const isCovered = Boolean(cover);
+  const isParentCovered = useIsCovered();
   return (
     <View style={styles.fill}>
       {/* A flattened view would move its native children each time the cover comes and goes. */}
@@ -18,7 +21,7 @@ export function Coverable({ cover, children }: CoverableProps): ReactElement {
         aria-hidden={isCovered}
         style={[styles.fill, isCovered && styles.hidden]}
       >
-        {children}
+        <IsCoveredContext value={isCovered || isParentCovered}>{children}</IsCoveredContext>
       </View>
       {isCovered && <View style={StyleSheet.absoluteFill}>{cover}</View>}
     </View>

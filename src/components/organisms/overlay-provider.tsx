@@ -10,6 +10,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Toast } from '@/components/molecules/toast';
 import type { ColorScheme } from '@/constants/theme';
+import { useIsCovered } from '@/hooks/use-is-covered';
 import { OverlayHostContext, type OverlayHost } from '@/hooks/use-overlays';
 import { ColorSchemeContext } from '@/hooks/use-theme';
 
@@ -60,17 +61,24 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactEle
     showToast: (message) => setToast({ message }),
   }));
 
+  // A toast waits for the lock, so that it does not expire unseen.
+  const isCovered = useIsCovered();
   useEffect(() => {
-    if (!toast) return;
+    if (!toast || isCovered) return;
     const durationMs =
       TOAST_BASE_DURATION_MS + toast.message.length * TOAST_DURATION_PER_CHARACTER_MS;
     const timer = setTimeout(() => setToast(null), durationMs);
     return () => clearTimeout(timer);
-  }, [toast]);
+  }, [toast, isCovered]);
 
   return (
     <OverlayHostContext value={host}>
-      <View aria-hidden={sheets.some((sheet) => sheet.isOpen)} style={styles.content}>
+      {/* A flattened view would move the native screens each time a sheet opens and closes. */}
+      <View
+        collapsable={false}
+        aria-hidden={sheets.some((sheet) => sheet.isOpen)}
+        style={styles.content}
+      >
         {children}
       </View>
       {sheets.map(({ id, scheme, content, isOpen, dismiss }) => (
@@ -84,7 +92,7 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactEle
           </BottomSheet>
         </ColorSchemeContext>
       ))}
-      {toast && <Toast key={toast.message} message={toast.message} />}
+      {toast && !isCovered && <Toast key={toast.message} message={toast.message} />}
     </OverlayHostContext>
   );
 }

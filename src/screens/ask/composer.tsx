@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type TextInput } from 'react-native';
 
 import { AppTextInput } from '@/components/atoms/app-text-input';
 import { Chip } from '@/components/atoms/chip';
@@ -23,6 +23,12 @@ export function Composer({ input, scopeTitle, onClearScope }: ComposerProps): Re
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isAnswering = useAppSelector(selectIsAnswering);
+  const textInput = useRef<TextInput>(null);
+
+  function sendOrFocus(): void {
+    if (input.text.trim() === '') textInput.current?.focus();
+    else input.send();
+  }
 
   return (
     <View style={styles.composer}>
@@ -40,6 +46,7 @@ export function Composer({ input, scopeTitle, onClearScope }: ComposerProps): Re
       )}
       <View style={[styles.field, { backgroundColor: colors.surface }]}>
         <AppTextInput
+          ref={textInput}
           label={t('ask.input')}
           placeholder={t(scopeTitle === null ? 'ask.input' : 'ask.scopedPlaceholder')}
           multiline
@@ -55,7 +62,7 @@ export function Composer({ input, scopeTitle, onClearScope }: ComposerProps): Re
           background="primary"
           label={t('ask.send')}
           isDisabled={isAnswering}
-          onPress={input.send}
+          onPress={sendOrFocus}
         />
       </View>
       {input.error && <FieldError message={input.error} />}

@@ -6,6 +6,7 @@ import { AppText } from '@/components/atoms/app-text';
 import { Icon } from '@/components/atoms/icon';
 import { Touchable } from '@/components/atoms/touchable';
 import { RADII, SPACING } from '@/constants/theme';
+import { useAction } from '@/hooks/use-action';
 import { useOverlays } from '@/hooks/use-overlays';
 import { useTheme } from '@/hooks/use-theme';
 import { UNCATEGORISED_NAME } from '@/lib/drafts/draft';
@@ -22,6 +23,7 @@ interface CategoryFieldProps {
 export function CategoryField({ categoryName, onChange }: CategoryFieldProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const runAction = useAction();
   const { openSheet } = useOverlays();
   const { data: categories = [] } = useListLabelsQuery('category');
   const isAIAvailable = useAppSelector((state) => state.settings.aiAvailable);
@@ -49,7 +51,7 @@ export function CategoryField({ categoryName, onChange }: CategoryFieldProps): R
   return (
     <Touchable
       aria-label={`${t('editor.category')}, ${formatCategory(categoryName)}`}
-      onPress={chooseCategory}
+      onPress={() => runAction(chooseCategory)}
       style={[styles.field, { backgroundColor: colors.surface }]}
     >
       <Icon name="category" />

@@ -53,7 +53,7 @@ export function CategoryPicker({
         {/* Android opens the list in a window of its own, above the lock. Unmounting closes it. */}
         {!isInBackground && (
           <Picker
-            aria-label={t('editor.categoryPicker')}
+            accessibilityLabel={t('editor.categoryPicker')}
             selectedValue={selectedIndex}
             onValueChange={(_value, index) => setSelectedIndex(index)}
             dropdownIconColor={colors.textSecondary}

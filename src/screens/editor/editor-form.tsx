@@ -1,7 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -77,9 +77,11 @@ export function EditorForm({ draft }: { draft: Draft }): ReactElement {
 
   async function saveItem(): Promise<void> {
     setHasTriedToSave(true);
-    // The summary field can be far below the Save button.
-    if (errors.summary) showToast(t(`editor.errors.${errors.summary}`, LIMITS));
-    if (isSaved || Object.keys(errors).length > 0) return;
+    // The field with the error can be behind the keyboard or scrolled out of view.
+    Keyboard.dismiss();
+    const [errorCode] = Object.values(errors);
+    if (errorCode && errorCode !== 'itemEmpty') showToast(t(`editor.errors.${errorCode}`, LIMITS));
+    if (isSaved || errorCode) return;
 
     const { data: itemId } = await saveDraft({
       draftId,

@@ -6,6 +6,7 @@ import { Chip } from '@/components/atoms/chip';
 import { ChipRow } from '@/components/atoms/chip-row';
 import { SectionLabel } from '@/components/molecules/section-label';
 import { LabelNameForm } from '@/components/organisms/label-name-form';
+import { useAction } from '@/hooks/use-action';
 import { useOverlays } from '@/hooks/use-overlays';
 import {
   filterLabelsByName,
@@ -23,6 +24,7 @@ interface TagsFieldProps {
 
 export function TagsField({ tagNames, onChange }: TagsFieldProps): ReactElement {
   const { t } = useTranslation();
+  const runAction = useAction();
   const { openSheet } = useOverlays();
   const { data: tags = [] } = useListLabelsQuery('tag');
 
@@ -71,7 +73,12 @@ export function TagsField({ tagNames, onChange }: TagsFieldProps): ReactElement 
             onPress={() => onChange(tagNames.filter((other) => other !== name))}
           />
         ))}
-        <Chip tone="recessed" icon="add" label={t('editor.addTag')} onPress={addTags} />
+        <Chip
+          tone="recessed"
+          icon="add"
+          label={t('editor.addTag')}
+          onPress={() => runAction(addTags)}
+        />
       </ChipRow>
     </View>
   );

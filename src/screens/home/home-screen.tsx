@@ -7,7 +7,6 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/atoms/app-text';
 import { IconButton } from '@/components/atoms/icon-button';
 import { Logo } from '@/components/atoms/logo';
-import { EmptyState } from '@/components/molecules/empty-state';
 import { LoadError } from '@/components/molecules/load-error';
 import { LoadingState } from '@/components/molecules/loading-state';
 import { Screen } from '@/components/molecules/screen';
@@ -25,9 +24,9 @@ import { AdBanner } from './ad-banner';
 import { AskBox } from './ask-box';
 import { CAPTURE_BAR_CLEARANCE, CaptureBar } from './capture-bar';
 import { DraftList } from './draft-list';
+import { EmptyLibrary } from './empty-library';
 import { Greeting } from './greeting';
 import { OnlyCopyNotice } from './only-copy-notice';
-import { SourceTiles } from './source-tiles';
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
@@ -60,13 +59,7 @@ export function HomeScreen(): ReactElement {
     if (isError) return <LoadError onRetry={refetch} />;
     if (!data) return <LoadingState />;
     if (drafts.length > 0) return null;
-    return (
-      <EmptyState
-        illustration={<SourceTiles />}
-        title={t('home.empty')}
-        aside={t('home.emptyAside')}
-      />
-    );
+    return <EmptyLibrary />;
   }
 
   return (

@@ -1,4 +1,3 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,6 +6,8 @@ import { Notice } from '@/components/molecules/notice';
 import { useAction } from '@/hooks/use-action';
 import { useClearConflictMarkMutation, useGetItemQuery } from '@/store/items-api';
 
+import { usePushItem } from './use-push-item';
+
 interface ConflictNoticeProps {
   itemId: string;
   originalId: string;
@@ -14,7 +15,7 @@ interface ConflictNoticeProps {
 
 export function ConflictNotice({ itemId, originalId }: ConflictNoticeProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const pushItem = usePushItem();
   const runAction = useAction();
   const { data: original } = useGetItemQuery(originalId);
   const [clearConflictMark] = useClearConflictMarkMutation();
@@ -25,12 +26,7 @@ export function ConflictNotice({ itemId, originalId }: ConflictNoticeProps): Rea
       title={t('items.conflictCopy')}
       message={t(original === null ? 'item.conflictDeletedMessage' : 'item.conflictMessage')}
     >
-      {original && (
-        <Chip
-          label={t('item.openOther')}
-          onPress={() => navigation.dispatch(StackActions.push('Item', { itemId: originalId }))}
-        />
-      )}
+      {original && <Chip label={t('item.openOther')} onPress={() => pushItem(originalId)} />}
       <Chip
         label={t('item.keepCopy')}
         onPress={() => runAction(() => clearConflictMark(itemId).unwrap())}

@@ -1,4 +1,3 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,9 +8,11 @@ import { SavedItemRow } from '@/components/organisms/saved-item-row';
 import { SPACING } from '@/constants/theme';
 import { useListRelatedItemsQuery } from '@/store/search-api';
 
+import { usePushItem } from './use-push-item';
+
 export function RelatedItems({ itemId }: { itemId: string }): ReactElement | null {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const pushItem = usePushItem();
   const { data: items = [] } = useListRelatedItemsQuery(itemId);
   if (items.length === 0) return null;
 
@@ -20,14 +21,7 @@ export function RelatedItems({ itemId }: { itemId: string }): ReactElement | nul
       <SectionLabel>{t('item.related')}</SectionLabel>
       <View style={styles.rows}>
         {items.map((item) => (
-          <SavedItemRow
-            key={item.id}
-            item={item}
-            onPress={() =>
-              navigation.isFocused() &&
-              navigation.dispatch(StackActions.push('Item', { itemId: item.id }))
-            }
-          />
+          <SavedItemRow key={item.id} item={item} onPress={() => pushItem(item.id)} />
         ))}
       </View>
     </FadeIn>

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { IconButton } from '@/components/atoms/icon-button';
+import { Spinner } from '@/components/atoms/spinner';
 import { MIN_TARGET_SIZE } from '@/constants/theme';
+import { useAction } from '@/hooks/use-action';
 import { useMenu } from '@/hooks/use-menu';
 import { useOverlays } from '@/hooks/use-overlays';
-import { useTheme } from '@/hooks/use-theme';
 import { useTransferErrorMessage } from '@/hooks/use-transfer-error-message';
 import type { ItemDetail } from '@/lib/items/item-detail';
 import { listItemFileTypes, type ItemFileType } from '@/lib/share/share-item';
@@ -21,7 +22,7 @@ interface ShareItemButtonProps {
 
 export function ShareItemButton({ item }: ShareItemButtonProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const runAction = useAction();
   const showMenu = useMenu();
   const { showToast } = useOverlays();
   const getErrorMessage = useTransferErrorMessage();
@@ -32,10 +33,10 @@ export function ShareItemButton({ item }: ShareItemButtonProps): ReactElement {
     if (error) showToast(getErrorMessage(error));
   }
 
-  function openMenu(): void {
+  function openMenu(): Promise<void> {
     const durationSec = item.clips.reduce((sum, clip) => sum + clip.durationSec, 0);
     const values = { count: item.pages.length, duration: formatDuration(durationSec) };
-    void showMenu({
+    return showMenu({
       title: t('shareItem.title'),
       message: t('shareItem.message'),
       options: listItemFileTypes(item).map((type) => ({
@@ -48,14 +49,10 @@ export function ShareItemButton({ item }: ShareItemButtonProps): ReactElement {
   }
 
   return isLoading ? (
-    <ActivityIndicator
-      aria-label={t('shareItem.preparing')}
-      color={colors.textSecondary}
-      style={styles.spinner}
-    />
+    <Spinner label={t('shareItem.preparing')} style={styles.spinner} />
   ) : (
-    <IconButton icon="share" label={t('shareItem.title')} onPress={openMenu} />
+    <IconButton icon="share" label={t('shareItem.title')} onPress={() => runAction(openMenu)} />
   );
 }
 
-const styles = StyleSheet.create({ spinner: { width: MIN_TARGET_SIZE, height: MIN_TARGET_SIZE } });
+const styles = StyleSheet.create({ spinner: { width: MIN_TARGET_SIZE, alignItems: 'center' } });

@@ -6,11 +6,9 @@ import { Button } from '@/components/atoms/button';
 import { HighlightedText, type TextRange } from '@/components/atoms/highlighted-text';
 import { SectionLabel } from '@/components/molecules/section-label';
 import { SPACING } from '@/constants/theme';
-import { findBreakOffset, splitTextBlocks, type TextBlock } from '@/lib/text/text-blocks';
+import type { TextBlock } from '@/lib/text/text-blocks';
 
-const MAX_BLOCK_LENGTH = 8_000;
-/** A highlight starts within this many characters of the top of its block. */
-const MAX_LEAD_LENGTH = 400;
+import { splitAtHighlight } from './split-at-highlight';
 
 interface TextSectionProps {
   heading: string;
@@ -18,18 +16,6 @@ interface TextSectionProps {
   highlight?: TextRange;
   /** Reports the top of the highlighted block, relative to the top of the section. */
   onHighlightLayout(y: number): void;
-}
-
-/** Starts a block near the highlight, because only a block's position can be measured. */
-function splitAtHighlight(text: string, highlightStart: number): [TextBlock[], TextBlock[]] {
-  const offset =
-    highlightStart <= MAX_LEAD_LENGTH
-      ? 0
-      : findBreakOffset(text, highlightStart - MAX_LEAD_LENGTH, highlightStart);
-  return [
-    splitTextBlocks(text, MAX_BLOCK_LENGTH, 0, offset),
-    splitTextBlocks(text, MAX_BLOCK_LENGTH, offset),
-  ];
 }
 
 /** Selectable text. Of a very long text it shows the blocks around the highlight, and more on request. */

@@ -74,7 +74,8 @@ export function useItemActions(item: ItemDetail): ItemActions {
     await requestDeletion(item.id).unwrap();
     playHaptic('delete');
     showToast(t('item.deleted'));
-    navigation.goBack();
+    // The user can leave while a large item is erased.
+    if (navigation.isFocused()) navigation.goBack();
   }
 
   function askAboutItem(): void {

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,6 +23,7 @@ export function PageViewerScreen({
 }: NativeStackScreenProps<StackRoutes, 'PageViewer'>): ReactElement {
   const { pages, initialIndex } = route.params;
   const { t } = useTranslation();
+  const isFocused = useIsFocused();
   const { fileStore } = useDependencies().services;
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.lg);
   const list = useRef<FlatList<Page>>(null);
@@ -35,11 +37,12 @@ export function PageViewerScreen({
 
   function showPage(index: number): void {
     setPageIndex(index);
+    setZoomedIndex(null);
     list.current?.scrollToIndex({ index, animated: false });
   }
 
   return (
-    <ThemeProvider appearance="dark">
+    <ThemeProvider appearance="dark" setsStatusBar={isFocused}>
       <Screen>
         <ScreenHeader backIcon="close" onBack={navigation.goBack} />
         <View style={styles.viewport} onLayout={(event) => setViewport(event.nativeEvent.layout)}>

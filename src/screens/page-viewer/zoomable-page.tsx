@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -14,6 +14,7 @@ import { MOTION } from '@/constants/theme';
 
 const MAX_SCALE = 5;
 const DOUBLE_TAP_SCALE = 2.5;
+const INITIAL_ZOOM = { scale: 1, x: 0, y: 0 };
 
 interface ZoomablePageProps {
   uri: string;
@@ -32,7 +33,11 @@ export function ZoomablePage({
   isZoomed,
   onZoomChange,
 }: ZoomablePageProps): ReactElement {
-  const zoom = useSharedValue({ scale: 1, x: 0, y: 0 });
+  const zoom = useSharedValue(INITIAL_ZOOM);
+
+  useEffect(() => {
+    if (!isZoomed) zoom.set(withTiming(INITIAL_ZOOM, { duration: MOTION.durationMs.normal }));
+  }, [isZoomed, zoom]);
 
   /** Scales about the point (`focalX`, `focalY`), moves by the deltas, and keeps the page in view. */
   function getNextZoom(
@@ -41,7 +46,7 @@ export function ZoomablePage({
     focalY: number,
     deltaX = 0,
     deltaY = 0,
-  ): { scale: number; x: number; y: number } {
+  ): typeof INITIAL_ZOOM {
     'worklet';
     const current = zoom.get();
     const scale = clamp(current.scale * factor, 1, MAX_SCALE);

@@ -84,7 +84,6 @@ export function SearchResults({ request, emptyState }: SearchResultsProps): Reac
       onEndReached={() => hasNextPage && fetchNextPage()}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      automaticallyAdjustKeyboardInsets
       contentContainerStyle={styles.content}
     />
   );

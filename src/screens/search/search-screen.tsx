@@ -2,6 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { AppText } from '@/components/atoms/app-text';
 import { Button } from '@/components/atoms/button';
@@ -115,12 +116,15 @@ export function SearchScreen({ route }: BottomTabScreenProps<TabRoutes, 'Search'
         )}
         <FilterBar filters={filters} onChange={(value) => changeState({ filters: value })} />
       </View>
-      <SearchResults request={request} emptyState={renderEmptyState()} />
+      <KeyboardAvoidingView behavior="padding" style={styles.results}>
+        <SearchResults request={request} emptyState={renderEmptyState()} />
+      </KeyboardAvoidingView>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   controls: { gap: SPACING.sm, paddingHorizontal: GUTTER },
+  results: { flex: 1 },
   note: { paddingHorizontal: SPACING.xs },
 });
