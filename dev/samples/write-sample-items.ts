@@ -2,10 +2,10 @@ import dayjs from 'dayjs';
 import { Asset } from 'expo-asset';
 
 import type { SqlExecutor } from '@/lib/database/serialized-database';
-import { getMediaPaths, type ItemContent } from '@/lib/items/item-content';
+import { getMediaPaths, type AIResult, type ItemContent } from '@/lib/items/item-content';
 import { getOrganiseInputHash } from '@/lib/items/item-text';
 import { setItemPinned } from '@/lib/items/update-item';
-import { writeAIResult, writeItemContent } from '@/lib/items/write-item';
+import { writeItemContent } from '@/lib/items/write-item';
 import type { Label, LabelKind } from '@/lib/labels/label';
 import { ensureLabel } from '@/lib/labels/label-rows';
 import type { Library } from '@/lib/library';
@@ -79,11 +79,11 @@ async function writeMedia(
   if (clip && audioBytes) await fileStore.writeBytes(clip.filePath, audioBytes);
 }
 
-async function writeOrganiseOutput(
+async function createAIResult(
   transaction: SqlExecutor,
   content: ItemContent,
   output: OrganiseOutput,
-): Promise<void> {
+): Promise<AIResult> {
   function ensureSampleLabel(kind: LabelKind, name: string): Promise<Label> {
     const label = { name, isCreatedByAI: !USER_CATEGORY_NAMES.includes(name) };
     return ensureLabel(transaction, kind, label, content.updatedAt);
@@ -92,10 +92,7 @@ async function writeOrganiseOutput(
   const category = await ensureSampleLabel('category', output.category);
   const tags: Label[] = [];
   for (const name of output.tags) tags.push(await ensureSampleLabel('tag', name));
-  const inputHash = getOrganiseInputHash(content);
-  const result = { inputHash, summary: output.summary, category, tags };
-  await writeAIResult(transaction, content, result, content.updatedAt);
-  await markRecordChanged(transaction, 'aiResult', content.id, content.updatedAt);
+  return { inputHash: getOrganiseInputHash(content), summary: output.summary, category, tags };
 }
 
 async function writeBatch(library: Library, batch: PreparedItem[]): Promise<void> {
@@ -104,9 +101,12 @@ async function writeBatch(library: Library, batch: PreparedItem[]): Promise<void
     await Promise.all(batch.map((item) => writeMedia(library, item)));
     await library.database.runTransaction(async (transaction) => {
       for (const { sample, content } of batch) {
-        await writeItemContent(transaction, content, content.updatedAt);
+        const aiResult =
+          sample.organised && (await createAIResult(transaction, content, sample.organised));
+        await writeItemContent(transaction, content, content.updatedAt, aiResult);
         await markRecordChanged(transaction, 'item', content.id, content.updatedAt);
-        if (sample.organised) await writeOrganiseOutput(transaction, content, sample.organised);
+        if (aiResult)
+          await markRecordChanged(transaction, 'aiResult', content.id, content.updatedAt);
       }
     });
   });

@@ -7,7 +7,7 @@ export const ITEM_SOURCES = ['scan', 'voice', 'manual'] as const;
 export type ItemSource = (typeof ITEM_SOURCES)[number];
 export type AIStatus = 'pending' | 'done' | 'failed' | 'unsupported' | 'edited';
 
-const mediaPathSchema = z.string().regex(/^media\/[\w-]+\.\w+$/);
+export const mediaPathSchema = z.string().regex(/^media\/[\w-]+\.\w+$/);
 
 const pageSchema = z.object({
   id: z.string(),

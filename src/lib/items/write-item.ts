@@ -98,14 +98,26 @@ async function updateDerivedRows(
   await updateAIStatus(transaction, content.id);
 }
 
+function storeAIResult(
+  transaction: SqlExecutor,
+  itemId: string,
+  aiResult: AIResult,
+): Promise<void> {
+  return transaction.run('INSERT OR REPLACE INTO ai_results (item_id, result) VALUES (?, ?)', [
+    itemId,
+    JSON.stringify(aiResult),
+  ]);
+}
+
 /**
  * Inserts or replaces an item with its index rows and jobs. Its media files must exist already.
- * A local change must also call `markRecordChanged`.
+ * Without `newAIResult` it keeps its stored one. A local change must also call `markRecordChanged`.
  */
 export async function writeItemContent(
   transaction: SqlExecutor,
   content: ItemContent,
   currentTime: number,
+  newAIResult?: AIResult | null,
 ): Promise<void> {
   const { id, source, conflictOfId, createdAt, updatedAt, title, body } = content;
   await transaction.run(
@@ -118,7 +130,9 @@ export async function writeItemContent(
     [id, source, conflictOfId, createdAt, updatedAt, title, createPreview(content), body],
   );
   await replaceMediaRows(transaction, content);
-  await updateDerivedRows(transaction, content, await readAIResult(transaction, id), currentTime);
+  if (newAIResult) await storeAIResult(transaction, id, newAIResult);
+  const aiResult = newAIResult ?? (await readAIResult(transaction, id));
+  await updateDerivedRows(transaction, content, aiResult, currentTime);
 }
 
 /** Stores `aiResult` for the stored item `content`, and fills the fields that the user left open. */
@@ -128,9 +142,6 @@ export async function writeAIResult(
   aiResult: AIResult,
   currentTime: number,
 ): Promise<void> {
-  await transaction.run('INSERT OR REPLACE INTO ai_results (item_id, result) VALUES (?, ?)', [
-    content.id,
-    JSON.stringify(aiResult),
-  ]);
+  await storeAIResult(transaction, content.id, aiResult);
   await updateDerivedRows(transaction, content, aiResult, currentTime);
 }

@@ -4,7 +4,7 @@ import { createTestLibrary } from '../../../test/create-test-library';
 import { seedItem } from '../../../test/seed-item';
 import { createLabel, deleteLabel, mergeLabel, renameLabel } from './edit-labels';
 import { findLabelByName, insertLabelIfMissing } from './label-rows';
-import { countUncategorisedItems, listLabels } from './list-labels';
+import { countUncategorisedItems, listLabels, listMostUsedLabelNames } from './list-labels';
 
 let library;
 
@@ -118,4 +118,15 @@ it('follows a merge that arrived before its target', async () => {
   await insertLabelIfMissing(library.database, 'category', target);
 
   expect(await readCounts('category')).toEqual({ Travel: 1 });
+});
+
+it('ranks label names by use, with the uses of merged labels', async () => {
+  await createLabel(library, 'tag', 'unused');
+  await seedItem(library, { tagNames: ['budget', 'trips'] });
+  await seedItem(library, { tagNames: ['travel'] });
+  await mergeLabel(library, 'tag', await findId('tag', 'trips'), await findId('tag', 'travel'));
+
+  const names = await listMostUsedLabelNames(library.database, 'tag', 10);
+
+  expect(names).toEqual(['travel', 'budget', 'unused']);
 });

@@ -12,17 +12,22 @@ export type LabelUsage = Label & ItemCounts;
 
 type CountRow = Record<ItemSource | 'item_count', number>;
 
+/** An item counts once, although several of its tags can have been merged into one. */
 const COUNT_COLUMNS = `
-  count(source) AS item_count,
-  count(*) FILTER (WHERE source = 'scan') AS scan,
-  count(*) FILTER (WHERE source = 'voice') AS voice,
-  count(*) FILTER (WHERE source = 'manual') AS manual`;
+  count(DISTINCT row_id) AS item_count,
+  count(DISTINCT row_id) FILTER (WHERE source = 'scan') AS scan,
+  count(DISTINCT row_id) FILTER (WHERE source = 'voice') AS voice,
+  count(DISTINCT row_id) FILTER (WHERE source = 'manual') AS manual`;
 
-/** One row for each pair of an active label and an item that shows it. */
-const LINK_QUERIES = {
-  category: `SELECT resolved_id, source FROM items JOIN categories ON categories.id = category_id`,
-  tag: `SELECT DISTINCT resolved_id, item_id, source
-        FROM item_tags JOIN tags ON tags.id = tag_id JOIN items ON items.id = item_id`,
+/** Joins each item to its labels. `CROSS JOIN` makes SQLite scan a covering index of `items`. */
+const ITEM_LABEL_JOINS = {
+  category: 'items CROSS JOIN categories ON categories.id = category_id',
+  tag: 'items CROSS JOIN item_tags ON item_id = items.id CROSS JOIN tags ON tags.id = tag_id',
+};
+
+const ASSIGNMENT_COUNTS = {
+  category: 'SELECT count(*) FROM items WHERE category_id = assigned.id',
+  tag: 'SELECT count(*) FROM item_tags WHERE tag_id = assigned.id',
 };
 
 function toItemCounts({ item_count, scan, voice, manual }: CountRow): ItemCounts {
@@ -32,13 +37,30 @@ function toItemCounts({ item_count, scan, voice, manual }: CountRow): ItemCounts
 /** Returns the active labels, most used first. */
 export async function listLabels(executor: SqlExecutor, kind: LabelKind): Promise<LabelUsage[]> {
   const rows = await executor.query<LabelRow & CountRow>(
-    `SELECT label.id, label.name, label.created_by_ai, ${COUNT_COLUMNS}
-     FROM ${LABEL_TABLES[kind]} AS label
-     LEFT JOIN (${LINK_QUERIES[kind]}) AS link ON link.resolved_id = label.id
-     WHERE label.resolved_id = label.id
-     GROUP BY label.id ORDER BY item_count DESC, label.name_key`,
+    `SELECT id, name, created_by_ai, coalesce(item_count, 0) AS item_count,
+       coalesce(scan, 0) AS scan, coalesce(voice, 0) AS voice, coalesce(manual, 0) AS manual
+     FROM ${LABEL_TABLES[kind]} AS label LEFT JOIN (
+       SELECT resolved_id, ${COUNT_COLUMNS} FROM ${ITEM_LABEL_JOINS[kind]} GROUP BY resolved_id
+     ) AS counts ON counts.resolved_id = label.id
+     WHERE label.resolved_id = label.id ORDER BY item_count DESC, name_key`,
   );
   return rows.map((row) => ({ ...toLabel(row), ...toItemCounts(row) }));
+}
+
+/** Returns the names of the `limit` most used labels, at a fraction of the cost of `listLabels`. */
+export async function listMostUsedLabelNames(
+  executor: SqlExecutor,
+  kind: LabelKind,
+  limit: number,
+): Promise<string[]> {
+  const table = LABEL_TABLES[kind];
+  const rows = await executor.query<{ name: string }>(
+    `SELECT active.name FROM ${table} AS assigned
+     JOIN ${table} AS active ON active.id = assigned.resolved_id
+     GROUP BY active.id ORDER BY sum((${ASSIGNMENT_COUNTS[kind]})) DESC, active.name_key LIMIT ?`,
+    [limit],
+  );
+  return rows.map((row) => row.name);
 }
 
 export async function countUncategorisedItems(executor: SqlExecutor): Promise<ItemCounts> {

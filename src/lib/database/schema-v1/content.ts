@@ -45,6 +45,8 @@ export const CONTENT_SCHEMA = `
   );
   CREATE INDEX items_by_recency ON items (is_pinned, created_at, id);
   CREATE INDEX items_by_category ON items (category_id, source);
+  -- Counting by source and filtering by it read this index and no row.
+  CREATE INDEX items_by_id_with_source ON items (id, source, created_at);
   CREATE INDEX items_by_ai_status ON items (ai_status);
 
   CREATE TABLE pages (
