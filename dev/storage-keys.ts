@@ -10,3 +10,12 @@ export const VECTOR_CACHE_KEY = 'vector-cache';
 export function getDeviceStorageKey(deviceName: string, key: string): string {
   return `device-${deviceName}/${key}`;
 }
+
+/** Returns a browser device's directory in the origin private file system. */
+export function getDeviceDirectoryName(deviceName: string): string {
+  return `device-${deviceName}`;
+}
+
+export function getDatabaseDirectoryPath(deviceName: string): string {
+  return `${getDeviceDirectoryName(deviceName)}/database`;
+}

@@ -56,6 +56,8 @@ export async function createBrowserEnvironment(deviceName: string): Promise<DevE
       keyValueStore,
       fileStore,
       localAI: { ...ai.services, ...speechRecognizer },
+      // A page has no system controls to restyle.
+      systemAppearance: { setColorScheme() {} },
       systemSettings: {
         async openAppSettings() {
           alert('A phone opens Settings here. Use the site settings or the dev panel instead.');

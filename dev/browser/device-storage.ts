@@ -1,6 +1,10 @@
 import type { KeyValueStore } from '@/services/key-value-store';
 
-import { getDeviceStorageKey } from '../storage-keys';
+import {
+  getDatabaseDirectoryPath,
+  getDeviceDirectoryName,
+  getDeviceStorageKey,
+} from '../storage-keys';
 
 const RESET_REQUEST_KEY = 'devResetRequest';
 /** After a reload, the previous page can hold the lock for a moment. */
@@ -29,7 +33,7 @@ function acquireLock(lockName: string): Promise<void> {
 export async function openDeviceStorage(deviceName: string): Promise<DeviceStorage> {
   if (!isSecureContext) throw new Error('Browser storage needs a secure origin. Use localhost.');
 
-  const directoryName = `device-${deviceName}`;
+  const directoryName = getDeviceDirectoryName(deviceName);
   await acquireLock(directoryName).catch(() => {
     throw new Error(
       `Device "${deviceName}" is open in another tab. Close that tab and reload this one, or add ?device=${deviceName === 'b' ? 'c' : 'b'} to the address for another device.`,
@@ -53,7 +57,7 @@ export async function openDeviceStorage(deviceName: string): Promise<DeviceStora
       setItem: async (key, value) => localStorage.setItem(getKey(key), value),
       removeItem: async (key) => localStorage.removeItem(getKey(key)),
     },
-    databaseDirectory: `${directoryName}/database`,
+    databaseDirectory: getDatabaseDirectoryPath(deviceName),
     fileDirectory: await directory.getDirectoryHandle('files', { create: true }),
     reset() {
       localStorage.setItem(getKey(RESET_REQUEST_KEY), 'true');
