@@ -47,6 +47,16 @@ export async function assertNothingRevived(
   assert(revivedIds.length === 0, `Revived deleted ids: ${revivedIds.join(', ')}`);
 }
 
+/** Such a copy would duplicate an item, or bring a deleted one back under another id. */
+export async function assertNoCopyWithoutEdit(
+  { ledger }: World,
+  device: SimulatedDevice,
+): Promise<void> {
+  const { items } = await readSyncedContent(device.library);
+  const copy = items.find(({ conflictOfId }) => ledger.uneditedIds.has(conflictOfId ?? ''));
+  assert(!copy, `Conflict copy of an unedited item: ${copy?.conflictOfId}`);
+}
+
 export function assertNoPlaintext(name: string, bytes: Uint8Array): void {
   const hasPlaintext = Buffer.concat([Buffer.from(name), bytes]).includes(PLAINTEXT_PREFIX);
   assert(!hasPlaintext, `Plaintext in the cloud: ${name}`);

@@ -2,9 +2,12 @@ import assert from 'node:assert/strict';
 
 import { formatRecoveryCode } from '@/lib/sync/recovery-code';
 
+import { exportBytes, restoreBytes } from '../archive-helpers';
+import { readSyncedContent } from '../sync-device';
 import {
   assertConvergence,
   assertMediaIntact,
+  assertNoCopyWithoutEdit,
   assertNoObsoleteObjects,
   assertNoPlaintext,
   assertNothingLost,
@@ -99,6 +102,19 @@ async function wipeDevice(world: World, devices: SimulatedDevice[]): Promise<voi
   devices.push(await SimulatedDevice.create(world));
 }
 
+/** Restores the latest export on any device, however much has changed since it was made. */
+async function exportOrRestore(world: World, devices: SimulatedDevice[]): Promise<void> {
+  const device = pickDevice(world, devices);
+  if (world.archive && world.random.getBoolean(0.7)) {
+    await restoreBytes(device.getUserLibrary(), world.archive);
+    // Unlike an item, a restored message returns under its own id.
+    const { messages } = await readSyncedContent(device.library);
+    for (const { id } of messages) world.ledger.deletedIds.delete(id);
+  } else {
+    world.archive = await exportBytes(device.library);
+  }
+}
+
 const WEIGHTED_STEPS: [number, Step][] = [
   [100, (world, devices) => runUserAction(world, pickDevice(world, devices))],
   [46, createSyncStep((world, device) => device.sync(pickFaults(world)))],
@@ -110,6 +126,7 @@ const WEIGHTED_STEPS: [number, Step][] = [
   ],
   [12, syncWhileEditing],
   [3, createSyncStep(syncWithFullCloud)],
+  [6, exportOrRestore],
   [4, startAbsence],
   [7, async (world) => (world.currentTime += 31 * DAY_MS)],
   [6, changeClock],
@@ -138,6 +155,7 @@ async function runScenario(world: World, devices: SimulatedDevice[]): Promise<vo
   for (const device of devices) {
     await assertNothingRevived(world, device);
     await assertNothingLost(world, device);
+    await assertNoCopyWithoutEdit(world, device);
     await assertMediaIntact(world, device);
   }
   await assertConvergence(devices);
@@ -152,6 +170,7 @@ export async function simulateSeed(seed: number): Promise<string | null> {
     ledger: new Ledger(),
     cloud: new InspectedCloud(),
     recoveryCode: formatRecoveryCode(Uint8Array.from({ length: 32 }, () => random.getInteger(256))),
+    archive: null,
     currentTime: Date.UTC(2027, 0, 4),
   };
   const devices: SimulatedDevice[] = [];

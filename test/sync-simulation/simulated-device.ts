@@ -23,6 +23,8 @@ export interface World {
   ledger: Ledger;
   cloud: MemoryCloud;
   recoveryCode: string;
+  /** The latest export of any device. */
+  archive: Uint8Array | null;
   currentTime: number;
 }
 

@@ -11,7 +11,7 @@ import { listLabels } from '@/lib/labels/list-labels';
 import type { Library } from '@/lib/library';
 import { requestOrganising } from '@/lib/organise/ai-status';
 import { runOrganiseJob } from '@/lib/organise/organise-item';
-import { EMPTY_WORK_PROFILE, saveWorkProfile } from '@/lib/profile/work-profile';
+import { readWorkProfile, saveWorkProfile } from '@/lib/profile/work-profile';
 import { SEGMENT_BYTE_COUNT } from '@/lib/sync/object-names';
 import { markRecordChanged } from '@/lib/sync/record-changes';
 import { getErrorCode } from '@/services/coded-error';
@@ -73,7 +73,7 @@ export async function createItem(world: World, library: Library): Promise<void> 
     ledger.mediaFiles.set(path, Buffer.alloc(byteCount, ledger.createWord()));
     await library.fileStore.writeBytes(path, ledger.mediaFiles.get(path)!);
   }
-  await saveStoredDraft(library, draftId);
+  ledger.uneditedIds.add(await saveStoredDraft(library, draftId));
 }
 
 async function runOrganiseJobs(world: World, library: Library): Promise<void> {
@@ -115,6 +115,12 @@ function addChatMessage({ ledger }: World, library: Library): Promise<void> {
   });
 }
 
+async function editProfile({ random, ledger }: World, library: Library): Promise<void> {
+  const field = random.getBoolean(0.7) ? 'duties' : 'role';
+  const profile = await readWorkProfile(library.database);
+  await saveWorkProfile(library, { ...profile, [field]: ledger.createWord() });
+}
+
 const WEIGHTED_ACTIONS: [number, UserAction][] = [
   [5, createItem],
   [9, createEditAction(({ ledger }, { body }) => ({ body: `${body} ${ledger.createWord()}` }))],
@@ -135,11 +141,7 @@ const WEIGHTED_ACTIONS: [number, UserAction][] = [
   [5, editLabel],
   [2, addChatMessage],
   [1, (_world, library) => clearChatThread(library)],
-  [
-    1,
-    ({ ledger }, library) =>
-      saveWorkProfile(library, { ...EMPTY_WORK_PROFILE, role: ledger.createWord() }),
-  ],
+  [2, editProfile],
 ];
 
 export async function runUserAction(world: World, device: SimulatedDevice): Promise<void> {

@@ -5,6 +5,7 @@ import path from 'node:path';
 import Sqlite from 'better-sqlite3';
 
 import { EMPTY_WORK_PROFILE, saveWorkProfile } from '@/lib/profile/work-profile';
+import { loadSyncDeviceId } from '@/lib/sync/sync-state';
 
 import { createTestLibrary, runQueuedJobs } from '../../../test/create-test-library';
 import { MemoryFileStore } from '../../../test/fakes/memory-file-store';
@@ -43,6 +44,7 @@ async function createFilledDevice() {
     [SECRET_WORD],
   );
   await runQueuedJobs(library);
+  const deviceId = await loadSyncDeviceId(library);
   await library.database.close();
   await fileStore.writeBytes('temporary/shared.pdf', Uint8Array.of(1));
   await fileStore.writeBytes('sync-downloads/part', Uint8Array.of(1));
@@ -51,7 +53,7 @@ async function createFilledDevice() {
   await keyValueStore.setItem('quota', '{}');
 
   const openDatabase = async () => openConnection();
-  return { fileStore, keyValueStore, openDatabase, deviceId: library.deviceId };
+  return { fileStore, keyValueStore, openDatabase, deviceId };
 }
 
 async function eraseFilledDevice() {
@@ -92,11 +94,11 @@ it('removes the given keys and the request, and keeps the other keys', async () 
 it('leaves a library that is a new device to sync, with no deletion to upload', async () => {
   const { deviceId } = await eraseFilledDevice();
 
-  const { database, ...library } = await createTestLibrary({ database: openConnection() });
+  const library = await createTestLibrary({ database: openConnection() });
 
-  expect(library.deviceId).not.toBe(deviceId);
-  expect(await database.query('SELECT * FROM tombstones')).toEqual([]);
-  expect(await database.query('SELECT * FROM record_changes')).toEqual([]);
+  expect(await loadSyncDeviceId(library)).not.toBe(deviceId);
+  expect(await library.database.query('SELECT * FROM tombstones')).toEqual([]);
+  expect(await library.database.query('SELECT * FROM record_changes')).toEqual([]);
 });
 
 it.each(['DROP table IF EXISTS "items"', 'VACUUM'])(

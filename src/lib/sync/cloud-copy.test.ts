@@ -187,6 +187,22 @@ describe('two keys', () => {
     expect(await winner.readItems()).toHaveLength(2);
   });
 
+  it('lose nothing under the higher key that one listing omits', async () => {
+    const { cloud, winner, loser } = await createCompetingDevices();
+    const newDevice = await createSyncDevice(cloud);
+    await joinCloudCopy(newDevice.services, loser.recoveryCode);
+    await joinCloudCopy(newDevice.services, winner.recoveryCode);
+    const { cloudStorage } = newDevice.services;
+    const names = await cloudStorage.listObjects();
+    const partialListing = names.filter((name) => !name.startsWith(`${loser.fingerprint}-r`));
+    jest.spyOn(cloudStorage, 'listObjects').mockResolvedValueOnce(partialListing);
+
+    await newDevice.sync();
+    await newDevice.sync();
+
+    expect(await newDevice.readItems()).toHaveLength(2);
+  });
+
   it('do not accept the code that the paused device already has', async () => {
     const { loser } = await createCompetingDevices();
 

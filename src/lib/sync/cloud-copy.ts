@@ -95,14 +95,23 @@ async function deleteObjects(cloudStorage: CloudStorage, names: readonly string[
   await forEachConcurrently(segmentNames, (name) => cloudStorage.deleteObject(name));
 }
 
-export async function deleteObjectsOfKey(
-  cloudStorage: CloudStorage,
-  key: Uint8Array,
-): Promise<void> {
+async function listObjectsOfKey(cloudStorage: CloudStorage, key: Uint8Array): Promise<string[]> {
   const fingerprint = getKeyFingerprint(key);
   const listing = await cloudStorage.listObjects();
-  const names = listing.filter((name) => parseFingerprint(name) === fingerprint);
+  return listing.filter((name) => parseFingerprint(name) === fingerprint);
+}
+
+/** Deletes the previous key and its objects, unless `pulledListing` omitted one of them. */
+export async function deletePreviousCloudCopy(
+  { cloudStorage, keyStore }: SyncServices,
+  previousKey: Uint8Array,
+  pulledListing: readonly string[],
+): Promise<void> {
+  const pulledNames = new Set(pulledListing);
+  const names = await listObjectsOfKey(cloudStorage, previousKey);
+  if (names.some((name) => !pulledNames.has(name))) return;
   await deleteObjects(cloudStorage, names);
+  await keyStore.deleteKey('previous');
 }
 
 /** Deletes the objects that this device's keys encrypted, and no others. */
@@ -110,7 +119,7 @@ export async function deleteOwnCloudCopy({ cloudStorage, keyStore }: SyncService
   await cloudStorage.signIn();
   for (const name of ['previous', 'current'] as const) {
     const key = await keyStore.getKey(name);
-    if (key) await deleteObjectsOfKey(cloudStorage, key);
+    if (key) await deleteObjects(cloudStorage, await listObjectsOfKey(cloudStorage, key));
   }
 }
 

@@ -6,10 +6,12 @@ import { runQueuedJobs } from '../../../test/create-test-library';
 import { editItem, seedItem } from '../../../test/seed-item';
 import {
   createDevicePair,
+  createSyncDevice,
   DAY_MS,
   readSyncedContent,
   type SyncDevice,
 } from '../../../test/sync-device';
+import { joinCloudCopy } from './cloud-copy';
 
 /** Two devices that both hold one item. B's clock is a minute ahead, so its edits are later. */
 async function createPairWithItem() {
@@ -61,6 +63,23 @@ describe('concurrent edits', () => {
     await Promise.all([deviceA.sync(), deviceB.sync()]);
 
     expect((await converge()).otherItems).toHaveLength(1);
+  });
+
+  it('keeps each of three texts once, when a third device edits too', async () => {
+    const { cloud, recoveryCode, deviceA, deviceB, itemId, converge } = await createPairWithItem();
+    const deviceC = await createSyncDevice(cloud);
+    await joinCloudCopy(deviceC.services, recoveryCode);
+    await deviceC.sync();
+    await editItem(deviceA.library, itemId, { body: 'From A' });
+    await editItem(deviceB.library, itemId, { body: 'From B' });
+    await editItem(deviceC.library, itemId, { body: 'From C' });
+    await deviceA.sync();
+    await deviceC.sync();
+
+    const { original, otherItems } = await converge();
+
+    expect(original?.body).toBe('From B');
+    expect(otherItems.map((item) => item.body).sort()).toEqual(['From A', 'From C']);
   });
 
   it('breaks a tie in time the same way on both devices', async () => {

@@ -49,6 +49,9 @@ export class EncryptedObjects {
   }
 
   hasObject(objectId: string): boolean {
+    // Each sync asks this of every object, and nearly all are one readable segment.
+    const segment = this.getSegments(objectId)[0];
+    if (segment?.count === 1 && !this.options.unreadableSegments.has(segment.name)) return true;
     return this.findUpload(objectId) !== null;
   }
 
@@ -98,7 +101,9 @@ export class EncryptedObjects {
   }
 
   private addSegment(segment: Segment): void {
-    this.segmentsByObjectId.set(segment.objectId, [...this.getSegments(segment.objectId), segment]);
+    const segments = this.segmentsByObjectId.get(segment.objectId);
+    if (segments) segments.push(segment);
+    else this.segmentsByObjectId.set(segment.objectId, [segment]);
   }
 
   private throwIfCancelled(): void {

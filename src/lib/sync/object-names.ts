@@ -40,9 +40,10 @@ export function formatSegmentName(fingerprint: string, segment: Omit<Segment, 'n
 }
 
 export function parseSegmentName(name: string): Segment | null {
-  const [, objectId, uploadId, index, count] = SEGMENT_PATTERN.exec(name) ?? [];
-  if (!objectId || !uploadId) return null;
-  return { name, objectId, uploadId, index: Number(index), count: Number(count) };
+  const match = SEGMENT_PATTERN.exec(name);
+  if (!match) return null;
+  const index = Number(match[3]);
+  return { name, objectId: match[1]!, uploadId: match[2]!, index, count: Number(match[4]) };
 }
 
 export function getSegmentCount(byteCount: number): number {

@@ -2,7 +2,7 @@ import type { SqlExecutor } from '@/lib/database/serialized-database';
 
 /**
  * `item`, `aiResult` and `pin` use the item's id. `category` and `tag` hold a label's name, and
- * `categoryMerge` and `tagMerge` hold its merge or deletion. The `profile` id is `profile`.
+ * `categoryMerge` and `tagMerge` hold its merge or deletion. A `profile` id is a field name.
  */
 export type RecordKind =
   | 'item'

@@ -10,7 +10,7 @@ import {
   readLabel,
   retireLabel,
 } from '@/lib/labels/label-rows';
-import { readWorkProfile, writeWorkProfile } from '@/lib/profile/work-profile';
+import { readWorkProfile, WORK_PROFILE_FIELDS, writeWorkProfile } from '@/lib/profile/work-profile';
 
 import type { LabelMerge, RecordData, RecordKey, SyncRecord } from './sync-record';
 
@@ -60,8 +60,10 @@ export async function readRecordData(
     }
     case 'chatMessage':
       return { kind, value: await readChatMessage(executor, id) };
-    case 'profile':
-      return { kind, value: await readWorkProfile(executor) };
+    case 'profile': {
+      const field = WORK_PROFILE_FIELDS.find((name) => name === id);
+      return field ? { kind, value: (await readWorkProfile(executor))[field] } : null;
+    }
   }
 }
 
@@ -118,9 +120,11 @@ export async function writeRecordData(
       if (data.value) await writeChatMessage(transaction, data.value);
       else await deleteChatMessage(transaction, id);
       break;
-    case 'profile':
-      await writeWorkProfile(transaction, data.value);
+    case 'profile': {
+      const profile = await readWorkProfile(transaction);
+      await writeWorkProfile(transaction, { ...profile, [id]: data.value });
       break;
+    }
   }
   return [];
 }

@@ -1,8 +1,6 @@
-import { deriveId } from '@/lib/identifiers';
-import { getMediaPaths, type ItemContent } from '@/lib/items/item-content';
-
+import { createConflictCopy } from './conflict-copy';
 import type { SyncRecord } from './sync-record';
-import { includesChange, isLater, isSuccessor, joinVectors } from './version';
+import { isLater, isSuccessor, joinVectors } from './version';
 
 export interface Resolution {
   /** The argument whose value stays. */
@@ -33,34 +31,6 @@ function outranks(record: SyncRecord, other: SyncRecord): boolean {
   // Of two tombstones the earlier stays, so a purged one is not replaced by its original.
   if (record.data.value === null) return isLater(other.version, record.version);
   return isLater(record.version, other.version);
-}
-
-function containsContent(winner: ItemContent, loser: ItemContent): boolean {
-  const winnerPaths = getMediaPaths(winner);
-  return (
-    winner.title === loser.title &&
-    winner.body === loser.body &&
-    (!loser.edits.summary || winner.edits.summary === loser.edits.summary) &&
-    getMediaPaths(loser).every((path) => winnerPaths.includes(path))
-  );
-}
-
-/** The copy's id and version derive from the losing change, so every device makes the same one. */
-function createConflictCopy(
-  winner: SyncRecord,
-  { id, version, data }: SyncRecord,
-): SyncRecord | null {
-  if (data.kind !== 'item' || winner.data.kind !== 'item' || data.value === null) return null;
-  if (includesChange(winner.version, version)) return null;
-  if (winner.data.value && containsContent(winner.data.value, data.value)) return null;
-
-  const { deviceId, vector, updatedAt } = version;
-  const copyId = deriveId('conflictCopy', id, deviceId, vector[deviceId] ?? 0);
-  return {
-    id: copyId,
-    version: { vector: { [deviceId]: 1 }, updatedAt, deviceId },
-    data: { kind: 'item', value: { ...data.value, id: copyId, conflictOfId: id } },
-  };
 }
 
 /** Merges two versions of one record. The order of the arguments has no effect on the result. */

@@ -9,7 +9,7 @@ import {
   reconcileAITags,
   supersedeRecordsOfDeletedItems,
 } from './clean-up';
-import { deleteObjectsOfKey, findMarkerProblem } from './cloud-copy';
+import { deletePreviousCloudCopy, findMarkerProblem } from './cloud-copy';
 import { EncryptedObjects, type UnreadableSegments } from './encrypted-objects';
 import type { EnvelopeError } from './envelope';
 import { DOWNLOAD_DIRECTORY } from './media-transfer';
@@ -67,8 +67,7 @@ export class SyncEngine {
     const previousPull = previousKey && (await pullRecords(createRun(previousKey)));
     const currentPull = await this.exchangeRecords(createRun(key));
     if (previousKey && previousPull && countWaitingRecords(previousPull) === 0) {
-      await deleteObjectsOfKey(services.cloudStorage, previousKey);
-      await services.keyStore.deleteKey('previous');
+      await deletePreviousCloudCopy(services, previousKey, listing);
     }
 
     const pulls = previousPull ? [previousPull, currentPull] : [currentPull];

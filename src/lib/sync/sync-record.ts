@@ -3,7 +3,6 @@ import { z } from 'zod';
 import { chatMessageSchema } from '@/lib/chat/chat-messages';
 import { aiResultSchema, getMediaPaths, itemContentSchema } from '@/lib/items/item-content';
 import { labelSchema } from '@/lib/labels/label';
-import { workProfileSchema } from '@/lib/profile/work-profile';
 
 import type { RecordKind } from './record-changes';
 import { versionSchema, type Version } from './version';
@@ -19,7 +18,7 @@ const recordDataSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal(['category', 'tag']), value: labelSchema.nullable() }),
   z.object({ kind: z.literal(['categoryMerge', 'tagMerge']), value: labelMergeSchema }),
   z.object({ kind: z.literal('chatMessage'), value: chatMessageSchema.nullable() }),
-  z.object({ kind: z.literal('profile'), value: workProfileSchema }),
+  z.object({ kind: z.literal('profile'), value: z.string() }),
 ]);
 
 /** The plaintext of a record object, as JSON. */
