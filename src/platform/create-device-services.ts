@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
-import { Linking } from 'react-native';
+import { Appearance, Linking } from 'react-native';
 
 import type { Services } from '@/services/services';
 
@@ -22,7 +22,7 @@ export function createDeviceServices(): Services {
   const { speechRecognizer, ...recordingServices } = createRecordingServices(deviceFileStore);
   return {
     ...recordingServices,
-    ...createAccountServices(deviceFileStore),
+    ...createAccountServices(),
     ...createScanServices(),
     ...createSyncServices(deviceFileStore),
     ...createTransferServices(deviceFileStore),
@@ -39,6 +39,7 @@ export function createDeviceServices(): Services {
     },
     billing: deviceBilling,
     pdfRenderer: createPdfRenderer(deviceFileStore),
+    systemAppearance: Appearance,
     systemSettings: { openAppSettings: () => Linking.openSettings() },
   };
 }

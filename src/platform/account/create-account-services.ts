@@ -1,13 +1,12 @@
 import { nativeApplicationVersion } from 'expo-application';
 
 import type { AccountServices } from '@/services/account-services';
-import type { FileStore } from '@/services/file-store';
 
 import { deviceAppSwitcherCover } from './device-app-switcher-cover';
 import { deviceAuthenticator } from './device-authenticator';
 import { HouseAdService } from './house-ad-service';
 
-export function createAccountServices(_fileStore: FileStore): AccountServices {
+export function createAccountServices(): AccountServices {
   return {
     ads: new HouseAdService(),
     appSwitcherCover: deviceAppSwitcherCover,
