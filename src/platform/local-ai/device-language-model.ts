@@ -5,7 +5,7 @@ import type { LanguageModel } from '@/services/language-model';
 
 import { getLocalAIModule, type OutputField } from '../../../modules/local-ai';
 
-/** ML Kit has no language query. These are the languages of its own Gemini Nano text features. */
+/** ML Kit has no language query. These are the languages of its Gemini Nano proofreading API. */
 const GEMINI_NANO_LANGUAGES = ['de', 'en', 'es', 'fr', 'it', 'ja', 'ko'];
 
 const ORGANISE_FIELDS: readonly OutputField[] = [
