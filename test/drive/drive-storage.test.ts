@@ -117,6 +117,14 @@ describe('authorisation', () => {
     expect(server.files).toHaveLength(1);
   });
 
+  it('reports offline when an expired token cannot be cleared without a network', async () => {
+    const { drive, clearToken } = createDrive();
+    server.validToken = 'token-2';
+    clearToken.mockRejectedValue(new CodedError('networkUnavailable', 'statusCode 7'));
+
+    await expect(drive.listObjects()).rejects.toMatchObject({ code: 'offline' });
+  });
+
   it('reports a missing account when a new token is refused too', async () => {
     server.validToken = 'revoked';
 

@@ -1,3 +1,5 @@
+import AesModule from 'expo-crypto/build/aes/ExpoCryptoAES';
+
 import { nodeCipher } from '../../../test/fakes/node-cipher';
 import { deviceCipher } from './device-cipher';
 
@@ -28,5 +30,14 @@ describe('deviceCipher', () => {
 
     expect([...(await deviceCipher.decrypt(key, sealed, NAME))]).toEqual([...PLAINTEXT]);
     await expect(deviceCipher.decrypt(key, sealed, Uint8Array.of(4, 6))).rejects.toBeDefined();
+  });
+
+  it('drops the 16 zero bytes that follow the plaintext on Android 8', async () => {
+    const key = await nodeCipher.generateKey();
+    const sealed = await nodeCipher.encrypt(key, PLAINTEXT, NAME);
+    const paddedOutput = Uint8Array.of(...PLAINTEXT, ...new Uint8Array(16));
+    jest.spyOn(AesModule, 'decryptAsync').mockResolvedValueOnce(paddedOutput);
+
+    expect([...(await deviceCipher.decrypt(key, sealed, NAME))]).toEqual([...PLAINTEXT]);
   });
 });

@@ -2,6 +2,9 @@ import { aesDecryptAsync, aesEncryptAsync, AESEncryptionKey, AESSealedData } fro
 
 import type { Cipher } from '@/services/cipher';
 
+const NONCE_BYTES = 12;
+const TAG_BYTES = 16;
+
 export const deviceCipher: Cipher = {
   async generateKey() {
     // The default size is 256 bits.
@@ -15,6 +18,9 @@ export const deviceCipher: Cipher = {
 
   async decrypt(key, sealed, additionalData) {
     const encryptionKey = await AESEncryptionKey.import(key);
-    return aesDecryptAsync(AESSealedData.fromCombined(sealed), encryptionKey, { additionalData });
+    const sealedData = AESSealedData.fromCombined(sealed);
+    const output = await aesDecryptAsync(sealedData, encryptionKey, { additionalData });
+    // expo-crypto returns its whole output buffer, which Android 8 makes longer than the plaintext.
+    return output.subarray(0, sealed.length - NONCE_BYTES - TAG_BYTES);
   },
 };

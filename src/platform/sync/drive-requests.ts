@@ -50,6 +50,12 @@ function createResponseError({ method }: DriveRequest, response: DriveResponse):
   return new CodedError(code, `Drive answered ${method} with ${response.status} (${reason})`);
 }
 
+function throwAuthorizationError(cause: unknown): never {
+  const nativeCode = getErrorCode(cause);
+  const code = AUTHORIZATION_ERROR_CODES[nativeCode] ?? 'cloudUnavailable';
+  throw new CodedError(code, `Authorization failed with ${nativeCode}`, { cause });
+}
+
 /** Sends authorised requests to Drive, renewing the token and repeating temporary failures. */
 export class DriveRequests {
   private token: string | null = null;
@@ -58,14 +64,8 @@ export class DriveRequests {
 
   async authorize(isInteractive: boolean): Promise<string> {
     this.token = null;
-    try {
-      this.token = await this.options.authorize(isInteractive);
-      return this.token;
-    } catch (cause) {
-      const nativeCode = getErrorCode(cause);
-      const code = AUTHORIZATION_ERROR_CODES[nativeCode] ?? 'cloudUnavailable';
-      throw new CodedError(code, `authorize failed with ${nativeCode}`, { cause });
-    }
+    this.token = await this.options.authorize(isInteractive).catch(throwAuthorizationError);
+    return this.token;
   }
 
   /** Returns the response body, or null for status 404. */
@@ -86,7 +86,7 @@ export class DriveRequests {
     const token = this.token ?? (await this.authorize(false));
     const response = await this.fetchResponse(request, token);
     if (response.status !== 401) return response;
-    await this.options.clearToken(token);
+    await this.options.clearToken(token).catch(throwAuthorizationError);
     return this.fetchResponse(request, await this.authorize(false));
   }
 
