@@ -1,4 +1,6 @@
+import { applicationId } from 'expo-application';
 import { Directory, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 
 import { deleteIfExists } from './library-directory';
 
@@ -14,6 +16,12 @@ const CACHE_NAMES = [
   PDF_CACHE_NAME,
 ];
 
+/** The iOS document picker copies each picked file here, and expo-document-picker leaves it. */
+function getPickerInbox(): Directory {
+  return new Directory(Paths.document.parentDirectory, 'tmp', `${applicationId}-Inbox`);
+}
+
 export function clearCacheDirectories(): void {
   for (const name of CACHE_NAMES) deleteIfExists(new Directory(Paths.cache, name));
+  if (Platform.OS === 'ios') deleteIfExists(getPickerInbox());
 }

@@ -1,10 +1,12 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 
 import { commitFile } from '../../../modules/atomic-file';
 import { deviceFileStore as fileStore } from './device-file-store';
 import { deleteIfExists, getLibraryDirectory, getStagingDirectory } from './library-directory';
 
 jest.mock('../../../modules/atomic-file');
+jest.mock('expo-application', () => ({ applicationId: 'app.example' }));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 
 const PATH = 'media/page.jpg';
@@ -177,6 +179,15 @@ describe('deleting', () => {
     await fileStore.clearCaches();
 
     expect(new Directory(Paths.cache, name).exists).toBe(false);
+  });
+
+  it('deletes the copies in the inbox of the document picker, which only iOS has', async () => {
+    const copy = new File(Paths.document.parentDirectory, 'tmp/app.example-Inbox/minutes.pdf');
+    copy.create({ intermediates: true });
+
+    await fileStore.clearCaches();
+
+    expect(copy.exists).toBe(Platform.OS !== 'ios');
   });
 
   it('keeps the caches that hold no content', async () => {
