@@ -4,7 +4,7 @@ import { copyFileSync, existsSync, readdirSync, readFileSync, symlinkSync } from
 import path from 'node:path';
 
 import plist from '@expo/plist';
-import { AndroidConfig, XML } from 'expo/config-plugins';
+import { AndroidConfig, IOSConfig, XML } from 'expo/config-plugins';
 
 import { getToolPath, PROJECT_ROOT, runExpo, runInTemporaryDirectory } from './run-tools';
 
@@ -62,7 +62,7 @@ function runPrebuild(directory: string): void {
   for (const name of ['app.json', 'package.json']) {
     copyFileSync(path.join(PROJECT_ROOT, name), path.join(directory, name));
   }
-  for (const name of ['assets', 'modules', 'node_modules']) {
+  for (const name of ['assets', 'modules', 'node_modules', 'plugins']) {
     symlinkSync(path.join(PROJECT_ROOT, name), path.join(directory, name));
   }
   runExpo(['prebuild', '--no-install'], directory);
@@ -133,6 +133,20 @@ function checkIosProject(directory: string): void {
   assert.equal(readPlist('PrivacyInfo.xcprivacy').NSPrivacyTracking, false);
 }
 
+function checkIosPrivacyManifests(directory: string): void {
+  const { objects } = IOSConfig.XcodeUtils.getPbxproj(directory).hash.project;
+  const manifestCounts = Object.values<{ files?: { comment: string }[] }>(
+    objects.PBXResourcesBuildPhase,
+  )
+    .flatMap(({ files }) => (files ? [files] : []))
+    .map((files) => files.filter(({ comment }) => comment.startsWith('PrivacyInfo')).length);
+  assert.deepEqual(
+    manifestCounts,
+    [1, 1],
+    'The app and its extension each need a privacy manifest',
+  );
+}
+
 void runInTemporaryDirectory(async (directory) => {
   checkLinkedModules('apple', 'ios');
   checkLinkedModules('android', 'android');
@@ -141,5 +155,6 @@ void runInTemporaryDirectory(async (directory) => {
   await checkAndroidPermissions(appManifestPath);
   await checkAndroidBackup(appManifestPath);
   checkIosProject(directory);
+  checkIosPrivacyManifests(directory);
   console.log('Modules, permissions, backup rules and entitlements are as expected');
 });
