@@ -12,9 +12,9 @@ const BATCH_SIZE = 4;
 const LACKS_VECTOR = `NOT EXISTS (
   SELECT 1 FROM chunk_embeddings WHERE chunk_id = chunks.id AND model_id = ?)`;
 
-async function storeVectors(
+export async function storeVectors(
   transaction: SqlExecutor,
-  { modelId, language }: LanguageEmbedder,
+  { modelId, language }: Pick<LanguageEmbedder, 'modelId' | 'language'>,
   vectorsByChunkId: ReadonlyMap<number, Vector>,
 ): Promise<void> {
   if (vectorsByChunkId.size === 0) return;
