@@ -35,7 +35,7 @@ export interface ImportResult {
 }
 
 /** Runs `task` on a copy of `file` in the `FileStore`, which is deleted afterwards. */
-function runWithTemporaryCopy<Result>(
+export function runWithTemporaryCopy<Result>(
   library: Library,
   file: ExternalFile,
   extension: string,

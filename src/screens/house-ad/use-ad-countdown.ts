@@ -1,16 +1,13 @@
 import { useEffect, useState } from 'react';
 
 import { useAppSelector } from '@/store/hooks';
-import { selectLifecycleState } from '@/store/lifecycle-slice';
-import { selectIsLocked } from '@/store/lock/lock-slice';
+import { selectIsActiveAndUnlocked } from '@/store/lock/lock-slice';
 
 const TICK_MS = 1_000;
 
 /** Returns the seconds that have passed, up to `durationSec`, while the ad was visible. */
 export function useAdCountdown(durationSec: number): number {
-  const isVisible = useAppSelector(
-    (state) => selectLifecycleState(state) === 'active' && !selectIsLocked(state),
-  );
+  const isVisible = useAppSelector(selectIsActiveAndUnlocked);
   const [elapsedSec, setElapsedSec] = useState(0);
   const isRunning = isVisible && elapsedSec < durationSec;
 

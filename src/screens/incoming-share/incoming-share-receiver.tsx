@@ -2,31 +2,22 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { Mutex } from 'async-mutex';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'react-redux';
 
 import { Button } from '@/components/atoms/button';
 import { BottomSheet } from '@/components/organisms/bottom-sheet';
 import { useDependencies } from '@/hooks/use-dependencies';
 import { useOverlays } from '@/hooks/use-overlays';
-import { importShare } from '@/lib/import/import-share';
+import { ShareQueue } from '@/lib/import/share-queue';
 import { TaskStatus } from '@/screens/scan/task-status';
 import { useImportFailureSheet } from '@/screens/scan/use-import-failure-sheet';
 import { usePageTask } from '@/screens/scan/use-page-task';
 import { getErrorCode } from '@/services/coded-error';
 import { useAppSelector } from '@/store/hooks';
-import { selectIsLocked } from '@/store/lock/lock-slice';
+import { selectIsActiveAndUnlocked } from '@/store/lock/lock-slice';
 import type { RootState } from '@/store/root-reducer';
 
-/** The start-up clean-up empties the directories that an import works in, so it comes first. */
-function selectCanReceiveShare(state: RootState): boolean {
-  return (
-    state.lifecycle.state === 'active' &&
-    state.lifecycle.isStartupCleanupComplete &&
-    state.settings.onboarded &&
-    !selectIsLocked(state)
-  );
-}
-
-/** Turns what another app shares into a draft, and opens it in the editor. */
+/** Turns what another app shares into a draft once the app is unlocked, and opens it in the editor. */
 export function IncomingShareReceiver(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -34,16 +25,21 @@ export function IncomingShareReceiver(): ReactElement {
   const { showToast } = useOverlays();
   const showFailures = useImportFailureSheet();
   const task = usePageTask();
-  const canReceiveShare = useAppSelector(selectCanReceiveShare);
+  const store = useStore<RootState>();
+  const canImport = useAppSelector(selectIsActiveAndUnlocked);
+  const isCleanupComplete = useAppSelector((state) => state.lifecycle.isStartupCleanupComplete);
+  const [queue] = useState(() => new ShareQueue(dependencies));
   // One share raises several events, and the later ones must find the inbox empty.
   const [inboxMutex] = useState(() => new Mutex());
   const { shareInbox } = dependencies.services;
 
   async function receiveShare(): Promise<void> {
     const share = await shareInbox.readShare();
-    if (!share) return;
-    const { draftIds, failures, isComplete } = await task.run((options) =>
-      importShare(dependencies, share, options),
+    if (share) await queue.addShare(share);
+    // The app may have locked while the share was read.
+    if (queue.isEmpty || !selectIsActiveAndUnlocked(store.getState())) return;
+    const { draftIds, failures, isComplete, inputCount } = await task.run((options) =>
+      queue.importShares(options),
     );
 
     if (isComplete && draftIds.length === 1) {
@@ -51,7 +47,7 @@ export function IncomingShareReceiver(): ReactElement {
     } else if (draftIds.length > 0) {
       showToast(t('import.draftsAdded', { count: draftIds.length }));
     }
-    void showFailures(failures, share.texts.length + share.files.length);
+    void showFailures(failures, inputCount);
   }
 
   const checkInbox = useEffectEvent(() => {
@@ -61,10 +57,11 @@ export function IncomingShareReceiver(): ReactElement {
   });
 
   useEffect(() => {
-    if (!canReceiveShare) return;
+    // The start-up clean-up empties the directories that an import works in.
+    if (!isCleanupComplete) return;
     checkInbox();
     return shareInbox.subscribe(() => checkInbox());
-  }, [canReceiveShare, shareInbox]);
+  }, [isCleanupComplete, canImport, shareInbox]);
 
   return (
     <BottomSheet isOpen={task.progress !== null && !task.isCancelling} onDismiss={task.cancel}>

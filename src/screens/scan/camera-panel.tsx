@@ -7,8 +7,7 @@ import { IconButton } from '@/components/atoms/icon-button';
 import { RADII, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 import { useAppSelector } from '@/store/hooks';
-import { selectLifecycleState } from '@/store/lifecycle-slice';
-import { selectIsLocked } from '@/store/lock/lock-slice';
+import { selectIsActiveAndUnlocked } from '@/store/lock/lock-slice';
 
 import { CameraProblem, CameraProblemAction } from './camera-problem';
 import { ScanHeader } from './scan-header';
@@ -36,9 +35,7 @@ export function CameraPanel({
   const { colors } = useTheme();
   const [isTorchOn, setIsTorchOn] = useState(false);
   const isFocused = useIsFocused();
-  const isAppVisible = useAppSelector(
-    (state) => selectLifecycleState(state) === 'active' && !selectIsLocked(state),
-  );
+  const isAppVisible = useAppSelector(selectIsActiveAndUnlocked);
   const { state } = cameraStatus;
 
   return (

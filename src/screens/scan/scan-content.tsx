@@ -51,7 +51,9 @@ export function ScanContent({ draft }: { draft: Draft }): ReactElement {
     const isComplete = await task.run((options) =>
       recognisePendingPages(library, draft.id, options),
     );
-    if (isComplete) navigation.dispatch(StackActions.replace('Editor', { draftId: draft.id }));
+    // `replace` acts on the top screen, which may by now be the editor of an incoming share.
+    if (!isComplete || !navigation.isFocused()) return;
+    navigation.dispatch(StackActions.replace('Editor', { draftId: draft.id }));
   }
 
   if (task.progress) {

@@ -36,7 +36,7 @@ export function useImportActions(draft: Draft, task: PageTask): ImportActions {
     const [noteDraftId] = noteDraftIds;
     const isOnlyContent = files.length === 1 && !hasUnsavedContent(draft);
 
-    if (noteDraftId && isOnlyContent) {
+    if (noteDraftId && isOnlyContent && navigation.isFocused()) {
       navigation.dispatch(StackActions.replace('Editor', { draftId: noteDraftId }));
     } else if (noteDraftId) {
       showToast(t('import.notesAdded', { count: noteDraftIds.length }));

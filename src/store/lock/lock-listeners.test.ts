@@ -74,6 +74,24 @@ it('stays locked when the prompt throws', async () => {
   expect(selectIsLocked(store.getState())).toBe(true);
 });
 
+it('stays on when the check for turning it off is cancelled', async () => {
+  const { store, services } = await launchUnlocked();
+  services.authenticator.outcome = 'cancelled';
+
+  await store.dispatch(disableLock(PROMPT_TEXT));
+
+  expect(store.getState().settings.lockEnabled).toBe(true);
+});
+
+it('stays off when the check for turning it on is cancelled', async () => {
+  const { store, services } = await launchRuntime();
+  services.authenticator.outcome = 'cancelled';
+
+  await store.dispatch(enableLock(PROMPT_TEXT));
+
+  expect(store.getState().settings.lockEnabled).toBe(false);
+});
+
 it('covers the app switcher only while the lock is on', async () => {
   const { store, services } = await launchUnlocked();
   expect(services.appSwitcherCover.isEnabled).toBe(true);

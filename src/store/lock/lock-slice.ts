@@ -64,6 +64,10 @@ export function selectIsLocked(state: RootState): boolean {
   return state.settings.lockEnabled && !state.lock.isAuthenticated;
 }
 
+export function selectIsActiveAndUnlocked(state: RootState): boolean {
+  return selectLifecycleState(state) === 'active' && !selectIsLocked(state);
+}
+
 /** `backgroundedAt` keeps content hidden on return until the timeout has been checked. */
 export function selectShouldHideContent(state: RootState): boolean {
   const isAway = selectLifecycleState(state) !== 'active' || state.lock.backgroundedAt !== null;
