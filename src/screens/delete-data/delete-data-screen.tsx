@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/atoms/app-text';
 import { Button } from '@/components/atoms/button';
 import { playHaptic } from '@/components/atoms/haptics';
 import { ListGroup } from '@/components/molecules/list-group';
@@ -15,6 +14,7 @@ import { useAction } from '@/hooks/use-action';
 import { useDependencies } from '@/hooks/use-dependencies';
 import { useRelaunch } from '@/hooks/use-relaunch';
 import { requestErasure } from '@/lib/erase/erase-all-data';
+import { PageHeading } from '@/screens/onboarding/page-heading';
 import { useSyncRemoval } from '@/screens/sync/use-sync-removal';
 
 export function DeleteDataScreen(): ReactElement {
@@ -68,10 +68,7 @@ export function DeleteDataScreen(): ReactElement {
           </>
         }
       >
-        <AppText role="heading" variant="title">
-          {t('deleteData.heading')}
-        </AppText>
-        <AppText color="textSecondary">{t('deleteData.message')}</AppText>
+        <PageHeading title={t('deleteData.heading')} message={t('deleteData.message')} />
         <ListGroup>
           <ListRow
             icon="delete"

@@ -5,7 +5,7 @@ import { AppText } from '@/components/atoms/app-text';
 import { SPACING } from '@/constants/theme';
 
 interface PageHeadingProps {
-  overline: string;
+  overline?: string;
   title: string;
   message: string;
 }
@@ -13,7 +13,7 @@ interface PageHeadingProps {
 export function PageHeading({ overline, title, message }: PageHeadingProps): ReactElement {
   return (
     <View style={styles.heading}>
-      <AppText variant="overline">{overline}</AppText>
+      {overline && <AppText variant="overline">{overline}</AppText>}
       <AppText role="heading" variant="display" style={styles.title}>
         {title}
       </AppText>
@@ -22,4 +22,7 @@ export function PageHeading({ overline, title, message }: PageHeadingProps): Rea
   );
 }
 
-const styles = StyleSheet.create({ heading: { gap: SPACING.sm }, title: { maxWidth: 330 } });
+const styles = StyleSheet.create({
+  heading: { gap: SPACING.sm, paddingBottom: SPACING.xs },
+  title: { maxWidth: 330 },
+});

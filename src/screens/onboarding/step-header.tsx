@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/atoms/icon-button';
 import { GUTTER, RADII } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useTheme } from '@/hooks/use-theme';
 
 const STEPS = [1, 2, 3] as const;
@@ -13,18 +14,15 @@ export type Step = (typeof STEPS)[number];
 export function StepHeader({ step, onBack }: { step: Step; onBack(): void }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const progressLabel = t('onboarding.progress', { step, stepCount: STEPS.length });
+  useAnnouncement(progressLabel);
 
   return (
     <View style={styles.header}>
       {step > 1 && (
         <IconButton icon="back" label={t('common.back')} onPress={onBack} style={styles.back} />
       )}
-      <View
-        accessible
-        role="progressbar"
-        aria-label={t('onboarding.progress', { step, stepCount: STEPS.length })}
-        style={styles.segments}
-      >
+      <View accessible role="progressbar" aria-label={progressLabel} style={styles.segments}>
         {STEPS.map((segment) => (
           <View
             key={segment}

@@ -1,23 +1,22 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/atoms/app-text';
 import { Card } from '@/components/atoms/card';
+import { Spinner } from '@/components/atoms/spinner';
 import { FONTS, SPACING } from '@/constants/theme';
-import { useTheme } from '@/hooks/use-theme';
 import type { Product } from '@/services/billing-service';
 
 /** `product` is undefined while it loads. */
 export function PriceCard({ product }: { product: Product | undefined }): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
 
   if (!product) {
     return (
       <Card background="background" style={styles.card}>
         <AppText color="textSecondary">{t('paywall.loadingPrice')}</AppText>
-        <ActivityIndicator aria-label={t('common.loading')} color={colors.textSecondary} />
+        <Spinner label={t('common.loading')} />
       </Card>
     );
   }

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/atoms/app-text';
 import { Badge } from '@/components/atoms/badge';
 import { Button } from '@/components/atoms/button';
 import { Card } from '@/components/atoms/card';
+import { Spinner } from '@/components/atoms/spinner';
 import { ListGroup } from '@/components/molecules/list-group';
 import { ListRow } from '@/components/molecules/list-row';
 import { Screen } from '@/components/molecules/screen';
@@ -15,7 +16,6 @@ import { ScreenHeader } from '@/components/molecules/screen-header';
 import { SPACING } from '@/constants/theme';
 import { useDependencies } from '@/hooks/use-dependencies';
 import { useOverlays } from '@/hooks/use-overlays';
-import { useTheme } from '@/hooks/use-theme';
 import { BillingNotice } from '@/screens/paywall/billing-notice';
 import { PremiumBenefits } from '@/screens/paywall/premium-benefits';
 import { useBillingActions } from '@/screens/paywall/use-billing-actions';
@@ -45,7 +45,6 @@ function PlanCard({ isPremium }: { isPremium: boolean }): ReactElement {
 
 export function SubscriptionScreen(): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const navigation = useNavigation();
   const { billing } = useDependencies().services;
   const { showToast } = useOverlays();
@@ -61,12 +60,17 @@ export function SubscriptionScreen(): ReactElement {
       .catch(() => showToast(t('subscription.results.storeUnreachable')));
   }
 
+  const footer = (
+    <>
+      {!isResultStale && <BillingNotice result={result} />}
+      {!isPremium && <Button label={t('subscription.upgrade')} onPress={openPaywall} />}
+    </>
+  );
+
   return (
     <Screen>
       <ScreenHeader title={t('subscription.title')} onBack={navigation.goBack} />
-      <ScreenBody
-        footer={!isPremium && <Button label={t('subscription.upgrade')} onPress={openPaywall} />}
-      >
+      <ScreenBody footer={footer}>
         <PlanCard isPremium={isPremium} />
         <ListGroup title={t('subscription.premiumHeading')}>
           <PremiumBenefits />
@@ -75,7 +79,7 @@ export function SubscriptionScreen(): ReactElement {
           <ListRow
             icon="refresh"
             title={t('subscription.restore')}
-            value={runningAction && <ActivityIndicator color={colors.textSecondary} />}
+            value={runningAction && <Spinner label={t('common.loading')} />}
             hasChevron={false}
             onPress={restore}
           />
@@ -86,7 +90,6 @@ export function SubscriptionScreen(): ReactElement {
             onPress={openManagement}
           />
         </ListGroup>
-        {!isResultStale && <BillingNotice result={result} />}
       </ScreenBody>
     </Screen>
   );

@@ -7,9 +7,9 @@ import { ListGroup } from '@/components/molecules/list-group';
 import { ListRow } from '@/components/molecules/list-row';
 import { Notice } from '@/components/molecules/notice';
 import { ScreenBody } from '@/components/molecules/screen-body';
+import { PageHeading } from '@/screens/onboarding/page-heading';
 
 import { RecoveryCodeCard } from './recovery-code-card';
-import { StepHeading } from './step-heading';
 import { useCloudRequest } from './use-cloud-request';
 
 interface CreateStepProps {
@@ -44,7 +44,7 @@ export function CreateStep({ recoveryCode, onCreate }: CreateStepProps): ReactEl
 
   return (
     <ScreenBody footer={footer}>
-      <StepHeading title={t('sync.create.title')} message={t('sync.create.message')} />
+      <PageHeading title={t('sync.create.title')} message={t('sync.create.message')} />
       <RecoveryCodeCard code={recoveryCode} />
     </ScreenBody>
   );

@@ -9,8 +9,8 @@ import { TextField } from '@/components/molecules/text-field';
 import { FONTS } from '@/constants/theme';
 import { useConfirm } from '@/hooks/use-confirm';
 import { normalizeRecoveryCode, RECOVERY_CODE_LENGTH } from '@/lib/sync/recovery-code';
+import { PageHeading } from '@/screens/onboarding/page-heading';
 
-import { StepHeading } from './step-heading';
 import { useCloudRequest } from './use-cloud-request';
 import { useProviderName } from './use-provider-name';
 
@@ -60,7 +60,7 @@ export function JoinStep({ onJoin, onErase }: JoinStepProps): ReactElement {
 
   return (
     <ScreenBody footer={footer}>
-      <StepHeading title={t('sync.join.title')} message={t('sync.join.message', { provider })} />
+      <PageHeading title={t('sync.join.title')} message={t('sync.join.message', { provider })} />
       <TextField
         label={t('sync.code.title')}
         hint={t('sync.join.hint', {

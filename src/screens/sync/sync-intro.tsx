@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ListGroup } from '@/components/molecules/list-group';
 import { ListRow } from '@/components/molecules/list-row';
+import { PageHeading } from '@/screens/onboarding/page-heading';
 
-import { StepHeading } from './step-heading';
 import { SyncIllustration } from './sync-illustration';
 import { useProviderName } from './use-provider-name';
 
@@ -14,7 +14,7 @@ export function SyncIntro(): ReactElement {
   return (
     <>
       <SyncIllustration />
-      <StepHeading title={t('sync.intro.title')} message={t('sync.intro.message')} />
+      <PageHeading title={t('sync.intro.title')} message={t('sync.intro.message')} />
       <ListGroup footnote={t('sync.intro.platforms')}>
         <ListRow
           icon="shield"

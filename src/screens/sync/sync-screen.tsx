@@ -1,10 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/molecules/screen';
 import { ScreenHeader } from '@/components/molecules/screen-header';
-import { useAndroidBack } from '@/hooks/use-android-back';
 import { useAppSelector } from '@/store/hooks';
 
 import { CreateStep } from './create-step';
@@ -18,7 +17,7 @@ export function SyncScreen(): ReactElement {
   const navigation = useNavigation();
   const isEnabled = useAppSelector((state) => state.settings.syncEnabled);
   const { step, startSetup, cancelSetup, createCopy, joinCopy, eraseCopy } = useSyncSetup();
-  useAndroidBack(cancelSetup, step !== null);
+  usePreventRemove(step !== null, cancelSetup);
 
   function renderBody(): ReactElement {
     if (isEnabled) return <SyncOverview />;
@@ -31,10 +30,7 @@ export function SyncScreen(): ReactElement {
 
   return (
     <Screen>
-      <ScreenHeader
-        title={t('sync.title')}
-        onBack={step ? cancelSetup : () => navigation.goBack()}
-      />
+      <ScreenHeader title={t('sync.title')} onBack={navigation.goBack} />
       {renderBody()}
     </Screen>
   );

@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, type TextInput } from 'react-native';
 
 import { TextField } from '@/components/molecules/text-field';
 import {
@@ -19,10 +20,11 @@ interface WorkProfileFieldsProps {
 export function WorkProfileFields({ profile, onChange }: WorkProfileFieldsProps): ReactElement {
   const { t } = useTranslation();
   const overlongFields = findOverlongFields(profile);
+  const inputsRef = useRef<(TextInput | null)[]>([]);
 
   return (
     <>
-      {PROFILE_FIELDS.map((field) => {
+      {PROFILE_FIELDS.map((field, index) => {
         const maxLength = MAX_PROFILE_LENGTHS[field];
         const length = countCharacters(profile[field].trim());
         const isDuties = field === 'duties';
@@ -30,11 +32,15 @@ export function WorkProfileFields({ profile, onChange }: WorkProfileFieldsProps)
         return (
           <TextField
             key={field}
+            ref={(input) => void (inputsRef.current[index] = input)}
             label={t(`workProfile.labels.${field}`)}
             placeholder={t(`workProfile.placeholders.${field}`)}
             value={profile[field]}
             onChangeText={(text) => onChange({ ...profile, [field]: text })}
             multiline={isDuties}
+            returnKeyType={isDuties ? 'default' : 'next'}
+            submitBehavior={isDuties ? 'newline' : 'submit'}
+            onSubmitEditing={() => inputsRef.current[index + 1]?.focus()}
             autoCapitalize={isDuties ? 'sentences' : 'words'}
             hint={
               isDuties || isOverlong
@@ -42,9 +48,13 @@ export function WorkProfileFields({ profile, onChange }: WorkProfileFieldsProps)
                 : undefined
             }
             error={isOverlong ? t('workProfile.tooLong', { maxLength }) : null}
+            style={styles.input}
           />
         );
       })}
     </>
   );
 }
+
+// Long text scrolls inside its field, so the count above and the error below stay in view.
+const styles = StyleSheet.create({ input: { maxHeight: 168 } });
