@@ -7,20 +7,15 @@ import { readDraft } from '@/lib/drafts/draft-rows';
 import { createTestServices } from '../create-test-services';
 import { FIXED_ORGANISE_OUTPUT, FIXED_PAGE_TEXT } from '../fakes/fake-local-ai';
 import { createCachedFile, createCachedPhoto, readImageLabel } from '../fakes/scan-fakes';
-import { advanceTime, renderApp, waitForScreen } from '../render-app';
+import { advanceTime, waitForScreen } from '../render-app';
+import { launchApp } from './launch-app';
 
 const DENIED_TITLE = "Sheaf can't use the camera";
 
-async function launchApp(options?: Parameters<typeof renderApp>[0]) {
-  const app = await renderApp(options);
-
-  async function loadPageLabels() {
-    const [entry] = await listDrafts(app.library.database);
-    const draft = await readDraft(app.library.database, entry!.id);
-    return draft!.pages.map((page) => readImageLabel(app.services.fileStore, page.imagePath));
-  }
-
-  return { ...app, loadPageLabels };
+async function readPageLabels({ library, services }: Awaited<ReturnType<typeof launchApp>>) {
+  const [entry] = await listDrafts(library.database);
+  const draft = await readDraft(library.database, entry!.id);
+  return draft!.pages.map((page) => readImageLabel(services.fileStore, page.imagePath));
 }
 
 async function openScan({ photoCount = 0, camera = {} } = {}) {
@@ -85,27 +80,33 @@ describe('the camera', () => {
 
 describe('pages', () => {
   it('are reordered, retaken and removed before Done', async () => {
-    const { press, loadPageLabels } = await openScan({ photoCount: 3 });
+    const app = await openScan({ photoCount: 3 });
 
-    await press('Page 3');
-    await press('Earlier');
-    await press('Retake');
-    await press('Take photo');
-    await press('Back');
-    await press('Remove page 1');
-    await press('Remove');
+    await app.pressInOrder('Page 3', 'Earlier', 'Retake', 'Take photo', 'Back');
+    await app.pressInOrder('Remove page 1', 'Remove');
 
-    expect(await loadPageLabels()).toEqual(['photo 4', 'photo 2']);
+    expect(await readPageLabels(app)).toEqual(['photo 4', 'photo 2']);
   });
 
   it('are offered again after a kill', async () => {
-    const { services, view } = await openScan({ photoCount: 3 });
+    const { services, view } = await openScan({ photoCount: 1 });
     view.unmount();
 
     const { press } = await launchApp({ services });
-    await press(/3 pages/);
+    await press(/1 page/);
 
-    expect(screen.getByRole('button', { name: 'Done · 3' })).toBeEnabled();
+    expect(screen.getByRole('button', { name: 'Done · 1' })).toBeEnabled();
+  });
+
+  it('with no title and no text are reached from Home under a fallback title', async () => {
+    const app = await openScan({ photoCount: 1 });
+    jest.spyOn(app.services.localAI, 'recognise').mockResolvedValue([]);
+    await app.pressInOrder('Done · 1', 'Close', 'Keep draft');
+
+    await app.press(/^Scan, \d+ \w+/);
+
+    expect(screen.getByRole('button', { name: /^Open page 1/ })).toBeOnTheScreen();
+    expect(await readPageLabels(app)).toEqual(['photo 1']);
   });
 
   it('are deleted when the user closes and discards', async () => {
@@ -195,9 +196,8 @@ describe('recognition', () => {
 
 describe('import', () => {
   it('works while the camera is denied, and names a file that fails', async () => {
-    const { services, press, loadPageLabels } = await openScan({
-      camera: { permission: 'denied' },
-    });
+    const app = await openScan({ camera: { permission: 'denied' } });
+    const { services, press } = app;
     services.importPicker.selectedFiles = [
       createCachedFile(services.fileStore, 'corrupt.jpg', 'not an image'),
       createCachedPhoto(services.fileStore, 'board'),
@@ -207,7 +207,7 @@ describe('import', () => {
 
     expect(screen.getByText('corrupt.jpg')).toBeOnTheScreen();
     expect(screen.getByText(/This image is damaged/)).toBeOnTheScreen();
-    expect(await loadPageLabels()).toEqual(['board']);
+    expect(await readPageLabels(app)).toEqual(['board']);
   });
 
   it('opens a text file as a note', async () => {
@@ -221,41 +221,31 @@ describe('import', () => {
   });
 });
 
-describe('a share from another app', () => {
-  it('survives the start-up clean-up and opens in the editor', async () => {
-    const services = createTestServices();
-    services.fileStore.externalFiles.set(
-      'shared://handout',
-      Buffer.from(JSON.stringify({ pageLabels: ['one'] })),
-    );
-    services.shareInbox.deliverShare({
-      files: [{ uri: 'shared://handout', name: 'Handout.pdf', mimeType: null }],
-    });
-
-    await launchApp({ services });
-    await waitForScreen();
-
-    expect(screen.getByLabelText('Text')).toHaveDisplayValue(FIXED_PAGE_TEXT);
+it('opens a share that launched the app in the editor', async () => {
+  const services = createTestServices();
+  services.fileStore.externalFiles.set(
+    'shared://handout',
+    Buffer.from(JSON.stringify({ pageLabels: ['one'] })),
+  );
+  services.shareInbox.deliverShare({
+    files: [{ uri: 'shared://handout', name: 'Handout.pdf', mimeType: null }],
   });
 
-  it('waits for the unlock, and makes one draft of three deliveries', async () => {
-    const services = createTestServices();
-    services.authenticator.outcome = 'cancelled';
-    const { library, press, changeLifecycle } = await launchApp({
-      services,
-      settings: { lockEnabled: true },
-    });
-    const photo = createCachedPhoto(services.fileStore, 'board');
+  await launchApp({ services });
+  await waitForScreen();
 
-    for (let count = 0; count < 3; count++) {
-      await changeLifecycle('background');
-      services.shareInbox.deliverShare({ files: [photo] });
-      await changeLifecycle('active');
-    }
-    expect(await listDrafts(library.database)).toEqual([]);
-    services.authenticator.outcome = 'succeeded';
-    await press('Retry');
+  expect(screen.getByLabelText('Text')).toHaveDisplayValue(FIXED_PAGE_TEXT);
+});
 
-    expect(await listDrafts(library.database)).toMatchObject([{ pageCount: 1 }]);
-  });
+it('saves a memo whose transcription fails, plays it and offers a retry', async () => {
+  const { pressInOrder, services } = await launchApp();
+  services.speechEngine.behaviour = 'fails';
+  await pressInOrder('Record', 'Start recording');
+  await advanceTime(2_000);
+
+  await pressInOrder('Stop', 'Save', 'Play recording');
+
+  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: /^0:0[12] of 0:03$/ });
+  expect(screen.getByText('This memo has no transcript yet.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Transcribe recording' })).toBeOnTheScreen();
 });

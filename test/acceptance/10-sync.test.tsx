@@ -5,29 +5,16 @@ import { readRecoveryCode } from '@/lib/sync/cloud-copy';
 import { addDamagedObject, addNewerObject } from '../../dev/sync/cloud-faults';
 import { createTestServices } from '../create-test-services';
 import { createSyncServices, type MemoryCloud } from '../fakes/sync-fakes';
-import { advanceTime, renderApp } from '../render-app';
+import { advanceTime } from '../render-app';
 import { seedItem } from '../seed-item';
 import { setUpCloudCopy } from '../sync-device';
+import { launchApp } from './launch-app';
 
 const CODE_PATTERN = /^(\w{4} ){13}\w{4}$/;
 const CHANGE_DELAY_MS = 5_000;
 
-type RenderOptions = NonNullable<Parameters<typeof renderApp>[0]>;
-
 function createPhone(cloud: MemoryCloud) {
   return { ...createTestServices(), ...createSyncServices(cloud) };
-}
-
-/** `press` takes several buttons in order. Like `toggle`, it acts on the app rendered last. */
-async function launchApp(options: RenderOptions) {
-  const app = await renderApp(options);
-  return {
-    ...app,
-    async press(...names: (string | RegExp)[]) {
-      for (const name of names) await app.press(name);
-    },
-    toggle: (name: string) => app.press(name, 'switch'),
-  };
 }
 
 /** Launches an app that has synced one item, and opens Settings. */
@@ -49,7 +36,7 @@ async function launchJoiningApp() {
   const cloud: MemoryCloud = new Map();
   await setUpCloudCopy(createSyncServices(cloud));
   const app = await launchApp({ services: createPhone(cloud) });
-  await app.press('Settings', /^Cloud sync/, 'Set up sync');
+  await app.pressInOrder('Settings', /^Cloud sync/, 'Set up sync');
   return { ...app, cloud };
 }
 
@@ -58,17 +45,17 @@ it('10. removes an item from one device after the other deletes it', async () =>
   const items = [{ title: 'Fire drill', pageTexts: ['Exit map'] }, { title: 'Budget' }];
   const deviceB = await launchApp({ services: createPhone(cloud), items });
   await deviceB.press('Settings');
-  await deviceB.toggle('Cloud sync');
+  await deviceB.press('Cloud sync', 'switch');
   await deviceB.press('Set up sync');
   const recoveryCode: string = screen.getByText(CODE_PATTERN).props.children;
-  await deviceB.toggle('I have saved this code');
-  await deviceB.press('Upload and turn on sync', 'Back', 'Back');
+  await deviceB.press('I have saved this code', 'switch');
+  await deviceB.pressInOrder('Upload and turn on sync', 'Back', 'Back');
 
   const deviceA = await launchApp({ services: createPhone(cloud) });
-  await deviceA.press('Settings', /^Cloud sync/, 'Set up sync');
+  await deviceA.pressInOrder('Settings', /^Cloud sync/, 'Set up sync');
   await deviceA.fill('Recovery code', recoveryCode.toLowerCase());
-  await deviceA.press('Join and sync', 'Back', 'Back');
-  await deviceA.press(/Fire drill/, 'More actions', 'Delete', 'Delete item');
+  await deviceA.pressInOrder('Join and sync', 'Back', 'Back');
+  await deviceA.pressInOrder(/Fire drill/, 'More actions', 'Delete', 'Delete item');
   await advanceTime(CHANGE_DELAY_MS);
   expect(deviceB.view.queryByText('Fire drill')).not.toBeNull();
 
@@ -81,8 +68,16 @@ it('10. removes an item from one device after the other deletes it', async () =>
 });
 
 describe('joining', () => {
+  it('returns to the start of set-up on Back', async () => {
+    const { press } = await launchJoiningApp();
+
+    await press('Back');
+
+    expect(screen.getByRole('button', { name: 'Set up sync' })).toBeOnTheScreen();
+  });
+
   it('stays off and names the cause when the code has a typo', async () => {
-    const { fill, press, store } = await launchJoiningApp();
+    const { press, fill, store } = await launchJoiningApp();
 
     await fill('Recovery code', 'A'.repeat(56));
     await press('Join and sync');
@@ -92,9 +87,9 @@ describe('joining', () => {
   });
 
   it('erases the cloud copy and shows a new code when the old one is lost', async () => {
-    const { press, cloud } = await launchJoiningApp();
+    const { pressInOrder, cloud } = await launchJoiningApp();
 
-    await press('I lost the code', 'Erase and start again');
+    await pressInOrder('I lost the code', 'Erase and start again');
 
     expect(cloud.size).toBe(0);
     expect(screen.getByText(CODE_PATTERN)).toBeOnTheScreen();
@@ -122,9 +117,9 @@ describe('while sync is on', () => {
   });
 
   it('waits while offline and then syncs by itself', async () => {
-    const { press, cloudStorage } = await launchSyncedApp();
+    const { pressInOrder, cloudStorage } = await launchSyncedApp();
     cloudStorage.condition = 'offline';
-    await press(/^Cloud sync/, 'Sync now');
+    await pressInOrder(/^Cloud sync/, 'Sync now');
     expect(screen.getByText('Waiting for a connection')).toBeOnTheScreen();
 
     cloudStorage.condition = 'online';
@@ -134,10 +129,10 @@ describe('while sync is on', () => {
   });
 
   it('reports damaged and newer objects, and repairs the damage', async () => {
-    const { press, cloudStorage } = await launchSyncedApp();
+    const { press, pressInOrder, cloudStorage } = await launchSyncedApp();
     await addDamagedObject(cloudStorage);
     await addNewerObject(cloudStorage);
-    await press(/^Cloud sync/, 'Sync now');
+    await pressInOrder(/^Cloud sync/, 'Sync now');
     expect(screen.getByText('1 damaged file was skipped')).toBeOnTheScreen();
 
     await press('Repair');
@@ -149,8 +144,8 @@ describe('while sync is on', () => {
 
 describe('turning off', () => {
   it('keeps the items and makes no further request', async () => {
-    const { toggle, press, changeLifecycle, cloudStorage } = await launchSyncedApp();
-    await toggle('Cloud sync');
+    const { press, changeLifecycle, cloudStorage } = await launchSyncedApp();
+    await press('Cloud sync', 'switch');
     const listObjects = jest.spyOn(cloudStorage, 'listObjects');
 
     await press('Back');
@@ -174,14 +169,14 @@ describe('turning off', () => {
   });
 
   it('follows an emptied cloud, which is filled again only after confirmation', async () => {
-    const { press, toggle, cloud } = await launchSyncedApp();
+    const { press, pressInOrder, cloud } = await launchSyncedApp();
     cloud.clear();
-    await press(/^Cloud sync/, 'Sync now');
+    await pressInOrder(/^Cloud sync/, 'Sync now');
     expect(screen.getByText(/The cloud copy is no longer in iCloud/)).toBeOnTheScreen();
     await press('Upload again');
     expect(cloud.size).toBe(0);
 
-    await toggle('I have saved this code');
+    await press('I have saved this code', 'switch');
     await press('Upload and turn on sync');
 
     expect([...cloud.keys()]).toContainEqual(expect.stringMatching(/-r[0-9a-f]{32}-/));
