@@ -11,7 +11,6 @@ export interface Library {
   database: SerializedDatabase;
   fileStore: FileStore;
   localAI: LocalAI;
-  deviceId: string;
   /** Held during each use of the generator or the embedder, which serve one request at a time. */
   modelMutex: Mutex;
   /** Files that are being written and that no row names yet, with a count of their writers. */
@@ -23,30 +22,14 @@ export interface Library {
 
 export type LibraryServices = Pick<Services, 'openDatabase' | 'createId' | 'fileStore' | 'localAI'>;
 
-/** The device id lives in the database, so a new database is always a new device to sync. */
-async function loadDeviceId(database: SerializedDatabase, createId: () => string): Promise<string> {
-  const row = await database.queryFirst<{ id: string }>('SELECT id FROM device');
-  if (row) return row.id;
-  const deviceId = createId();
-  await database.run('INSERT INTO device (id) VALUES (?)', [deviceId]);
-  return deviceId;
-}
-
 export async function openLibrary(
   { openDatabase, createId, fileStore, localAI }: LibraryServices,
   getCurrentTime: () => number = () => Date.now(),
 ): Promise<Library> {
-  const database = await prepareDatabase(await openDatabase());
-  const deviceId = await loadDeviceId(database, createId).catch(async (error: unknown) => {
-    // A retry opens a new connection.
-    await database.close();
-    throw error;
-  });
   return {
-    database,
+    database: await prepareDatabase(await openDatabase()),
     fileStore,
     localAI,
-    deviceId,
     modelMutex: new Mutex(),
     reservedPaths: new Map(),
     createId,

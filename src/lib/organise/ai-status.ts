@@ -26,7 +26,7 @@ export function storeAIAvailability(library: Library, isAvailable: boolean): Pro
   const statuses = isAvailable ? ['pending', 'unsupported'] : ['unsupported', 'pending'];
   return library.database.runTransaction(async (transaction) => {
     const changedRow = await transaction.queryFirst(
-      'UPDATE device SET is_ai_available = ? WHERE is_ai_available <> ? RETURNING id',
+      'UPDATE device SET is_ai_available = ? WHERE is_ai_available <> ? RETURNING 1',
       [Number(isAvailable), Number(isAvailable)],
     );
     if (!changedRow) return false;

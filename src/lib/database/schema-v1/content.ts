@@ -18,7 +18,8 @@ function createLabelTable(table: string): string {
 
 /** Times are milliseconds since the Unix epoch. */
 export const CONTENT_SCHEMA = `
-  CREATE TABLE device (id TEXT NOT NULL, is_ai_available INTEGER NOT NULL DEFAULT 0);
+  CREATE TABLE device (is_ai_available INTEGER NOT NULL);
+  INSERT INTO device (is_ai_available) VALUES (0);
 
   ${createLabelTable('categories')}
   ${createLabelTable('tags')}
