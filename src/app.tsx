@@ -34,7 +34,7 @@ interface AppProps {
 
 function AppContent(): ReactElement {
   const dispatch = useAppDispatch();
-  const { appLifecycle } = useDependencies().services;
+  const { appLifecycle, systemAppearance } = useDependencies().services;
   const appearance = useAppSelector((state) => state.settings.appearance);
 
   useEffect(() => {
@@ -45,6 +45,10 @@ function AppContent(): ReactElement {
       dispatch(appUnmounted());
     };
   }, [appLifecycle, dispatch]);
+
+  useEffect(() => {
+    systemAppearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
+  }, [appearance, systemAppearance]);
 
   return (
     <ThemeProvider appearance={appearance}>

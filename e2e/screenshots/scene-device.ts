@@ -34,6 +34,7 @@ export async function launchSceneDevice(
     page,
     async takeShot(shotName) {
       await page.waitForTimeout(ANIMATION_DURATION_MS);
+      await page.waitForFunction(() => [...document.images].every((image) => image.complete));
       await page.screenshot({ path: getShotPath(shotName) });
     },
     press: (name) => press(page, name),

@@ -7,7 +7,7 @@ import type { SampleItem } from '../../dev/samples/sample-item';
 /** A running app. */
 export interface SceneDevice {
   page: Page;
-  /** Saves `<scene name>-<shotName>.<variant>.png` once animations have ended. */
+  /** Saves `<scene name>-<shotName>.<variant>.png` once animations have ended and images have loaded. */
   takeShot(shotName?: string): Promise<void>;
   /** Presses the visible control whose accessible name, or else whose text, matches `name`. */
   press(name: string | RegExp): Promise<void>;

@@ -99,6 +99,11 @@ describe('start-up', () => {
     expect(screen.getByText('Budget')).toBeOnTheScreen();
   });
 
+  it('gives the chosen appearance to the views that the OS draws', async () => {
+    const { services } = await renderApp({ settings: { appearance: 'dark' } });
+    expect(services.systemAppearance.setColorScheme).toHaveBeenLastCalledWith('dark');
+  });
+
   it('organises unsupported items when AI is available on return to the foreground', async () => {
     const { services, changeLifecycle, waitForIdleQueue } = await openItem(
       BUDGET_NOTE,

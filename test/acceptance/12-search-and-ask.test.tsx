@@ -80,6 +80,19 @@ describe('Search', () => {
     expect(getResultTitles()).toEqual([expectedTitle]);
   });
 
+  it('drops an item that was deleted while another tab was selected', async () => {
+    const { press } = await launchApp('Search');
+    await press('Home', 'tab');
+    await press(/^Lunch/);
+    await press('More actions');
+    await press('Delete');
+    await press('Delete item');
+
+    await press('Search', 'tab');
+
+    expect(getResultTitles()).toEqual(['Monday memo']);
+  });
+
   it('lists the items of a category that is pressed on an item', async () => {
     const { press } = await launchApp();
     await press(/^Monday memo/);

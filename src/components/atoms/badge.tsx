@@ -31,7 +31,8 @@ export function Badge({
       <AppText
         variant={isMono ? 'mono' : 'caption'}
         color={color}
-        numberOfLines={1}
+        numberOfLines={isMono ? 2 : 1}
+        maxFontSizeMultiplier={1.5}
         style={styles.label}
       >
         {label}

@@ -63,6 +63,7 @@ const styles = StyleSheet.create({
     minWidth: MIN_TARGET_SIZE,
     maxWidth: '100%',
     justifyContent: 'center',
+    paddingVertical: 3,
   },
   chip: {
     minHeight: 32,

@@ -5,9 +5,7 @@ import { ArrowLeft } from 'reicon-react-native/icons/ArrowLeft';
 import { ArrowRight } from 'reicon-react-native/icons/ArrowRight';
 import { ArrowUp } from 'reicon-react-native/icons/ArrowUp';
 import { Bolt } from 'reicon-react-native/icons/Bolt';
-import { BoltSlash } from 'reicon-react-native/icons/BoltSlash';
 import { Briefcase } from 'reicon-react-native/icons/Briefcase';
-import { Calendar } from 'reicon-react-native/icons/Calendar';
 import { Camera } from 'reicon-react-native/icons/Camera';
 import { CameraOff } from 'reicon-react-native/icons/CameraOff';
 import { ChatRoundLine } from 'reicon-react-native/icons/ChatRoundLine';
@@ -50,14 +48,12 @@ import { PinTack } from 'reicon-react-native/icons/PinTack';
 import { Play } from 'reicon-react-native/icons/Play';
 import { Plus } from 'reicon-react-native/icons/Plus';
 import { ArrowRotate } from 'reicon-react-native/icons/ArrowRotate';
-import { RotateLeft2 } from 'reicon-react-native/icons/RotateLeft2';
 import { RotateRight2 } from 'reicon-react-native/icons/RotateRight2';
 import { Scan2 } from 'reicon-react-native/icons/Scan2';
 import { Search } from 'reicon-react-native/icons/Search';
 import { Gear } from 'reicon-react-native/icons/Gear';
 import { ShieldCheck } from 'reicon-react-native/icons/ShieldCheck';
 import { Sparkles } from 'reicon-react-native/icons/Sparkles';
-import { Stop } from 'reicon-react-native/icons/Stop';
 import { Tag } from 'reicon-react-native/icons/Tag';
 import { Trash5 } from 'reicon-react-native/icons/Trash5';
 import { Export } from 'reicon-react-native/icons/Export';
@@ -77,7 +73,6 @@ const ICONS = {
   arrowRight: ArrowRight,
   ask: ChatRoundLine,
   back: ChevronLeft,
-  calendar: Calendar,
   camera: Camera,
   cameraOff: CameraOff,
   category: Folder,
@@ -120,7 +115,6 @@ const ICONS = {
   premium: Crown,
   profile: Briefcase,
   refresh: ArrowRotate,
-  rotateLeft: RotateLeft2,
   rotateRight: RotateRight2,
   scan: Scan2,
   search: Search,
@@ -128,10 +122,8 @@ const ICONS = {
   settings: Gear,
   share: Export,
   shield: ShieldCheck,
-  stop: Stop,
   tag: Tag,
   torch: Bolt,
-  torchOff: BoltSlash,
   voice: Microphone,
 };
 

@@ -7,6 +7,7 @@ import { Icon } from '@/components/atoms/icon';
 import { IconTile } from '@/components/atoms/icon-tile';
 import { Touchable } from '@/components/atoms/touchable';
 import { RADII, SPACING } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useTheme } from '@/hooks/use-theme';
 import type { ItemSource } from '@/lib/items/item-content';
 
@@ -39,6 +40,7 @@ export function ItemRow({
   onPress,
 }: ItemRowProps): ReactElement {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
 
   return (
     <Touchable
@@ -51,7 +53,7 @@ export function ItemRow({
         <View style={styles.line}>
           <HighlightedText
             variant="rowTitle"
-            numberOfLines={1}
+            numberOfLines={isLargeText ? 3 : 1}
             text={title}
             highlights={titleHighlights}
             style={styles.title}
@@ -68,9 +70,7 @@ export function ItemRow({
         )}
         <View style={[styles.line, styles.footer]}>
           {badge}
-          <AppText variant="mono" numberOfLines={1} style={styles.metadata}>
-            {metadata}
-          </AppText>
+          <AppText variant="mono">{metadata}</AppText>
         </View>
       </View>
     </Touchable>
@@ -87,6 +87,5 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
   },
   title: { flex: 1 },
-  footer: { paddingTop: SPACING.xs },
-  metadata: { flexShrink: 0, maxWidth: '65%' },
+  footer: { flexWrap: 'wrap', rowGap: SPACING.xs, paddingTop: SPACING.xs },
 });

@@ -25,7 +25,7 @@ export function PageImage({ uri, variant, style }: PageImageProps): ReactElement
     <View
       style={[
         styles.frame,
-        isThumbnail && [styles.thumbnail, { backgroundColor: colors.surfaceRecessed }],
+        isThumbnail ? [styles.thumbnail, { backgroundColor: colors.surfaceRecessed }] : styles.full,
         style,
       ]}
     >
@@ -56,6 +56,7 @@ export function PageImage({ uri, variant, style }: PageImageProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  frame: { alignItems: 'center', justifyContent: 'center', gap: SPACING.xs, padding: SPACING.xs },
-  thumbnail: { borderRadius: RADII.chip, overflow: 'hidden' },
+  frame: { alignItems: 'center', justifyContent: 'center' },
+  full: { gap: SPACING.md, padding: SPACING.xxxl },
+  thumbnail: { gap: SPACING.xs, padding: SPACING.xs, borderRadius: RADII.chip, overflow: 'hidden' },
 });

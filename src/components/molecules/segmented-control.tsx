@@ -37,6 +37,7 @@ export function SegmentedControl<Value extends string>({
                 variant="label"
                 color={isSelected ? 'textPrimary' : 'textSecondary'}
                 isCentered
+                maxFontSizeMultiplier={1.5}
               >
                 {option.label}
               </AppText>

@@ -20,12 +20,13 @@ interface SavedItemRowProps extends MatchProps {
 export function SavedItemRow({
   item,
   extent,
-  preview = item.preview,
+  preview: snippet,
   onPress,
   ...matchProps
 }: SavedItemRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatExtent, formatListDate, formatDateTime } = useItemCaptions();
+  const preview = snippet ?? item.preview;
 
   function getBadge(): Parameters<typeof Badge>[0] {
     if (item.isConflictCopy)

@@ -115,7 +115,7 @@ export function AskScreen({
 }
 
 const styles = StyleSheet.create({
-  badge: { flexShrink: 1, paddingRight: 10 },
+  badge: { maxWidth: '52%', paddingRight: 10 },
   body: { flex: 1 },
   intro: { flexGrow: 1, paddingHorizontal: GUTTER, paddingBottom: SPACING.md },
 });

@@ -8,6 +8,7 @@ import { Icon } from '@/components/atoms/icon';
 import { IconTile } from '@/components/atoms/icon-tile';
 import { Touchable } from '@/components/atoms/touchable';
 import { RADII, SPACING } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useTheme } from '@/hooks/use-theme';
 import type { Citation } from '@/lib/chat/citations';
 
@@ -19,6 +20,7 @@ interface CitationRowProps {
 export function CitationRow({ citation, number }: CitationRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const rowStyle = [styles.row, { backgroundColor: useTheme().colors.background }];
 
   if (citation.isDeleted) {
@@ -42,10 +44,10 @@ export function CitationRow({ citation, number }: CitationRowProps): ReactElemen
     >
       <IconTile icon={source} source={source} size={36} />
       <View style={styles.text}>
-        <AppText variant="label" numberOfLines={1}>
+        <AppText variant="label" numberOfLines={isLargeText ? 3 : 1}>
           {title}
         </AppText>
-        <AppText variant="secondary" numberOfLines={2}>
+        <AppText variant="secondary" numberOfLines={isLargeText ? 4 : 2}>
           {caption}
         </AppText>
       </View>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/atoms/app-text';
 import { Icon } from '@/components/atoms/icon';
@@ -55,14 +55,12 @@ export function CategoryField({ categoryName, onChange }: CategoryFieldProps): R
       style={[styles.field, { backgroundColor: colors.surface }]}
     >
       <Icon name="category" />
-      <AppText variant="rowTitle">{t('editor.category')}</AppText>
-      <AppText
-        color={categoryName === null ? 'textSecondary' : 'textPrimary'}
-        numberOfLines={1}
-        style={styles.value}
-      >
-        {formatCategory(categoryName)}
-      </AppText>
+      <View style={styles.text}>
+        <AppText variant="rowTitle">{t('editor.category')}</AppText>
+        <AppText color={categoryName === null ? 'textSecondary' : 'textPrimary'}>
+          {formatCategory(categoryName)}
+        </AppText>
+      </View>
       <Icon name="chevronDown" size={18} color="textSecondary" />
     </Touchable>
   );
@@ -75,7 +73,15 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.md,
     paddingHorizontal: 14,
+    paddingVertical: SPACING.sm,
     borderRadius: RADII.card,
   },
-  value: { flex: 1, textAlign: 'right' },
+  text: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+  },
 });

@@ -79,7 +79,7 @@ export function EditorForm({ draft }: { draft: Draft }): ReactElement {
     setHasTriedToSave(true);
     // The field with the error can be behind the keyboard or scrolled out of view.
     Keyboard.dismiss();
-    const [errorCode] = Object.values(errors);
+    const errorCode = errors.title ?? errors.body ?? errors.summary;
     if (errorCode && errorCode !== 'itemEmpty') showToast(t(`editor.errors.${errorCode}`, LIMITS));
     if (isSaved || errorCode) return;
 
@@ -105,7 +105,7 @@ export function EditorForm({ draft }: { draft: Draft }): ReactElement {
         backIcon="close"
         onBack={navigation.goBack}
         title={
-          <AppText role="heading" variant="overline" color={source}>
+          <AppText role="heading" variant="overline" color={source} maxFontSizeMultiplier={1.5}>
             {joinCaptions(
               t(`sources.${source}`),
               formatExtent({ pageCount: pages.length, durationSec }),

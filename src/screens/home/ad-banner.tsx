@@ -25,7 +25,13 @@ export function AdBanner(): ReactNode {
     <View style={{ backgroundColor: colors.surface }}>
       <Touchable aria-label={t('houseAd.bannerLabel')} onPress={openPaywall} style={styles.banner}>
         <Badge label={t('houseAd.label')} />
-        <AppText variant="secondary" color="textPrimary" numberOfLines={2} style={styles.text}>
+        <AppText
+          variant="secondary"
+          color="textPrimary"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.3}
+          style={styles.text}
+        >
           {t('houseAd.banner')}
         </AppText>
         <Icon name="chevronRight" size={18} color="textSecondary" />

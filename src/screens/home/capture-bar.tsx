@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/atoms/app-text';
 import { Icon } from '@/components/atoms/icon';
@@ -13,6 +13,9 @@ import { ITEM_SOURCES, type ItemSource } from '@/lib/items/item-content';
 import { useCreateDraftMutation } from '@/store/drafts-api';
 
 const BAR_HEIGHT = 56;
+const MAX_FONT_SCALE = 1.2;
+/** The window width that fits the three labels and their icons, at the default text size. */
+const MIN_WIDTH_WITH_ICONS = 310;
 const CAPTURE_ROUTES = { scan: 'Scan', voice: 'Record', manual: 'Editor' } as const;
 
 /** The space that a list leaves below its last row, so the bar does not cover it. */
@@ -24,6 +27,8 @@ export function CaptureBar(): ReactElement {
   const navigation = useNavigation();
   const runAction = useAction();
   const [createDraft] = useCreateDraftMutation();
+  const { width, fontScale } = useWindowDimensions();
+  const hasIcons = width >= MIN_WIDTH_WITH_ICONS * Math.min(fontScale, MAX_FONT_SCALE);
 
   async function startCapture(source: ItemSource): Promise<void> {
     if (!navigation.isFocused()) return;
@@ -39,12 +44,12 @@ export function CaptureBar(): ReactElement {
           onPress={() => runAction(() => startCapture(source))}
           style={styles.button}
         >
-          <Icon name={source} size={20} color="onPrimary" />
+          {hasIcons && <Icon name={source} size={20} color="onPrimary" />}
           <AppText
             variant="label"
             color="onPrimary"
             numberOfLines={1}
-            maxFontSizeMultiplier={1.2}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             style={styles.label}
           >
             {t(`home.capture.${source}`)}

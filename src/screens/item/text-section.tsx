@@ -18,6 +18,11 @@ interface TextSectionProps {
   onHighlightLayout(y: number): void;
 }
 
+/** The end of a block is a line break already, and an empty last line needs a space to be drawn. */
+function formatBlockText(text: string): string {
+  return text.replace(/\r?\n$/, '').replace(/\n$/, '\n ');
+}
+
 /** Selectable text. Of a very long text it shows the blocks around the highlight, and more on request. */
 export function TextSection({
   heading,
@@ -44,8 +49,7 @@ export function TextSection({
       <HighlightedText
         key={start}
         selectable
-        // The end of a block is a line break already.
-        text={text.slice(start, end).replace(/\r?\n$/, '')}
+        text={formatBlockText(text.slice(start, end))}
         highlights={
           isHighlighted ? [{ start: highlight.start - start, end: highlight.end - start }] : []
         }

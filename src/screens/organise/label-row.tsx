@@ -7,6 +7,7 @@ import { Badge } from '@/components/atoms/badge';
 import { IconButton } from '@/components/atoms/icon-button';
 import { Touchable } from '@/components/atoms/touchable';
 import { RADII, SOURCE_ACCENTS, SPACING } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useTheme } from '@/hooks/use-theme';
 import { ITEM_SOURCES } from '@/lib/items/item-content';
 import type { ItemCounts } from '@/lib/labels/list-labels';
@@ -31,6 +32,7 @@ export function LabelRow({
 }: LabelRowProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const { itemCount, countsBySource } = counts;
   const usedSources = ITEM_SOURCES.filter((source) => countsBySource[source] > 0);
 
@@ -41,8 +43,8 @@ export function LabelRow({
         onPress={() => onOpen()}
         style={styles.content}
       >
-        <View style={styles.line}>
-          <AppText variant="rowTitle" numberOfLines={1} style={styles.name}>
+        <View style={[styles.line, isLargeText && styles.wrapped]}>
+          <AppText variant="rowTitle" numberOfLines={isLargeText ? 3 : 1} style={styles.name}>
             {name}
           </AppText>
           {isCreatedByAI && (
@@ -91,6 +93,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingRight: 34,
   },
+  wrapped: { flexWrap: 'wrap' },
   name: { flexShrink: 1 },
   count: { marginLeft: 'auto' },
   bar: { flexDirection: 'row', gap: 2 },

@@ -83,7 +83,7 @@ export function ZoomablePage({
   return (
     <GestureDetector gesture={Gesture.Simultaneous(pinch, pan, doubleTap)}>
       <View accessible role="img" aria-label={label} style={[styles.viewport, { width, height }]}>
-        <Animated.View style={zoomStyle}>
+        <Animated.View style={[styles.page, zoomStyle]}>
           <PageImage uri={uri} variant="full" style={{ width, height }} />
         </Animated.View>
       </View>
@@ -91,4 +91,8 @@ export function ZoomablePage({
   );
 }
 
-const styles = StyleSheet.create({ viewport: { overflow: 'hidden' } });
+const styles = StyleSheet.create({
+  viewport: { overflow: 'hidden' },
+  // The viewport takes every touch, so the image cannot start a drag of its own.
+  page: { pointerEvents: 'none' },
+});

@@ -70,7 +70,9 @@ export function DateRangePicker({ onChoose }: { onChoose(range: DayRange): void 
           label={t('search.previousMonth')}
           onPress={() => setMonth(month.subtract(1, 'month'))}
         />
-        <AppText variant="rowTitle">{month.format(t('dates.month'))}</AppText>
+        <AppText variant="rowTitle" maxFontSizeMultiplier={1.4}>
+          {month.format(t('dates.month'))}
+        </AppText>
         <IconButton
           icon="chevronRight"
           label={t('search.nextMonth')}

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useNavigationState } from '@react-navigation/native';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
@@ -23,9 +23,12 @@ export function SearchResults({ request, emptyState }: SearchResultsProps): Reac
   const { t } = useTranslation();
   const navigation = useNavigation();
   const list = useRef<FlatList<SearchHit>>(null);
+  // A hidden tab must not search again after each organised item. Under an opened item it keeps
+  // its pages, so that Back returns to the same row.
+  const isTabSelected = useNavigationState(({ routes, index }) => routes[index]?.name === 'Search');
   // `data` is the previous request's result until this one's arrives, so the list does not blink.
   const { data, currentData, error, isError, refetch, hasNextPage, fetchNextPage } =
-    useSearchItemsInfiniteQuery(request);
+    useSearchItemsInfiniteQuery(request, { skip: !isTabSelected });
 
   const pages = isError ? [] : (data?.pages ?? []);
   const count = pages[0]?.totalCount ?? 0;
