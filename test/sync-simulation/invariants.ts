@@ -43,7 +43,9 @@ export async function assertNothingRevived(
   device: SimulatedDevice,
 ): Promise<void> {
   const ids = [...(await readTokens(device.library.database)).keys()];
-  const revivedIds = ids.filter((id) => ledger.deletedIds.has(id));
+  const revivedIds = ids.filter(
+    (id) => ledger.deletedIds.has(id) && !ledger.restoredMessageIds.has(id),
+  );
   assert(revivedIds.length === 0, `Revived deleted ids: ${revivedIds.join(', ')}`);
 }
 

@@ -32,6 +32,8 @@ export class Ledger {
   readonly deletedIds = new Set<string>();
   /** The items that were written once: no user has edited or restored them. */
   readonly uneditedIds = new Set<string>();
+  /** Unlike an item, a deleted message that a user restores returns under its own id. */
+  readonly restoredMessageIds = new Set<string>();
   readonly mediaFiles = new Map<string, Uint8Array>();
   private readonly writtenTokens = new Set<string>();
   private readonly removedTokens = new Set<string>();

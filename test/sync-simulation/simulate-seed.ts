@@ -102,16 +102,21 @@ async function wipeDevice(world: World, devices: SimulatedDevice[]): Promise<voi
   devices.push(await SimulatedDevice.create(world));
 }
 
+async function listMessageIds({ library }: SimulatedDevice): Promise<string[]> {
+  return (await readSyncedContent(library)).messages.map((message) => message.id);
+}
+
 /** Restores the latest export on any device, however much has changed since it was made. */
 async function exportOrRestore(world: World, devices: SimulatedDevice[]): Promise<void> {
   const device = pickDevice(world, devices);
-  if (world.archive && world.random.getBoolean(0.7)) {
-    await restoreBytes(device.getUserLibrary(), world.archive);
-    // Unlike an item, a restored message returns under its own id.
-    const { messages } = await readSyncedContent(device.library);
-    for (const { id } of messages) world.ledger.deletedIds.delete(id);
-  } else {
+  if (!world.archive || !world.random.getBoolean(0.7)) {
     world.archive = await exportBytes(device.library);
+    return;
+  }
+  const previousIds = await listMessageIds(device);
+  await restoreBytes(device.getUserLibrary(), world.archive);
+  for (const id of await listMessageIds(device)) {
+    if (!previousIds.includes(id)) world.ledger.restoredMessageIds.add(id);
   }
 }
 
@@ -152,17 +157,23 @@ async function runScenario(world: World, devices: SimulatedDevice[]): Promise<vo
   devices.push(newDevice);
   await newDevice.sync();
 
-  for (const device of devices) {
-    await assertNothingRevived(world, device);
-    await assertNothingLost(world, device);
-    await assertNoCopyWithoutEdit(world, device);
-    await assertMediaIntact(world, device);
-  }
-  await assertConvergence(devices);
-  await assertNoObsoleteObjects(newDevice);
+  // Every invariant is checked, because the first violation may only follow from another.
+  const results = await Promise.allSettled([
+    ...devices.flatMap((device) => [
+      assertNothingRevived(world, device),
+      assertNothingLost(world, device),
+      assertNoCopyWithoutEdit(world, device),
+      assertMediaIntact(world, device),
+    ]),
+    assertConvergence(devices),
+    assertNoObsoleteObjects(newDevice),
+  ]);
+  const failures = results.filter((result) => result.status === 'rejected');
+  const messages = new Set(failures.map(({ reason }) => (reason as Error).message));
+  assert(messages.size === 0, [...messages].join('\n'));
 }
 
-/** Runs the scenario that `seed` determines. Returns the violated invariant, or null. */
+/** Runs the scenario that `seed` determines. Returns the violated invariants, or null. */
 export async function simulateSeed(seed: number): Promise<string | null> {
   const random = new Random(seed);
   const world: World = {

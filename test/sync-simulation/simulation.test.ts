@@ -37,7 +37,6 @@ const copyEveryDeletedItem: Merge = (local, remote) => {
   return { ...realMerge(local, remote), conflictCopy };
 };
 
-/** A broken merge can violate several invariants, and a seed reports only the first. */
 async function findFailure(pattern: RegExp): Promise<string | null> {
   for (let seed = 1; seed <= 10; seed += 1) {
     const failure = await simulateSeed(seed);
@@ -54,10 +53,10 @@ describe('the sync simulation', () => {
   });
 
   it.each([
-    ['drops the losing text', dropLosingText, /^Lost text or media/],
-    ['lets an edit outrank a deletion', preferLiveItem, /^Revived deleted ids/],
-    ['keeps a copy of every deleted item', copyEveryDeletedItem, /^Conflict copy of an unedited/],
-    ['takes the remote version but keeps the local value', keepLocalValue, /^Devices diverged/],
+    ['drops the losing text', dropLosingText, /^Lost text or media/m],
+    ['lets an edit outrank a deletion', preferLiveItem, /^Revived deleted ids/m],
+    ['keeps a copy of every deleted item', copyEveryDeletedItem, /^Conflict copy of an unedited/m],
+    ['takes the remote version but keeps the local value', keepLocalValue, /^Devices diverged/m],
   ])('catches a merge that %s', async (_description, brokenMerge, expectedFailure) => {
     jest.mocked(resolveConflict).mockImplementation(brokenMerge);
 

@@ -1,7 +1,7 @@
 import { concatBytes } from '@noble/hashes/utils.js';
 import type { z } from 'zod';
 
-import { itemContentSchema } from '@/lib/items/item-content';
+import { mediaPathSchema } from '@/lib/items/item-content';
 import type { ChunkHandler } from '@/lib/media/file-streams';
 import { MEDIA_DIRECTORY } from '@/lib/media/media-files';
 import { readZipEntries, type ZipEntry } from '@/lib/zip/zip-directory';
@@ -22,8 +22,6 @@ import {
 
 /** More than any part holds, with the files that macOS adds to a ZIP counted. */
 const MAX_EXTRACTED_SIZE = 2 ** 32;
-
-const mediaPathSchema = itemContentSchema.shape.pages.element.shape.imagePath;
 
 export const ARCHIVE_ERROR_CODES = [
   ...ZIP_ERROR_CODES,

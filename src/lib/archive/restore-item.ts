@@ -3,7 +3,7 @@ import { deriveId } from '@/lib/identifiers';
 import { isItemDeleted } from '@/lib/items/delete-item';
 import type { AIResult, ItemContent } from '@/lib/items/item-content';
 import { readAIResult, readItemContent } from '@/lib/items/read-item';
-import { writeAIResult, writeItemContent } from '@/lib/items/write-item';
+import { writeItemContent } from '@/lib/items/write-item';
 import { markRecordChanged } from '@/lib/sync/record-changes';
 
 import type { ItemRecord } from './archive-format';
@@ -69,11 +69,9 @@ async function writeVersion(
   { transaction, currentTime }: RestoreContext,
   { content, aiResult }: ItemVersion,
 ): Promise<void> {
-  await writeItemContent(transaction, content, currentTime);
+  await writeItemContent(transaction, content, currentTime, aiResult);
   await markRecordChanged(transaction, 'item', content.id, content.updatedAt);
-  if (!aiResult) return;
-  await writeAIResult(transaction, content, aiResult, currentTime);
-  await markRecordChanged(transaction, 'aiResult', content.id, content.updatedAt);
+  if (aiResult) await markRecordChanged(transaction, 'aiResult', content.id, content.updatedAt);
 }
 
 /** Returns the id for a conflict copy of `content`, or null when that copy exists already. */
