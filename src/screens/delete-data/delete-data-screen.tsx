@@ -71,6 +71,13 @@ export function DeleteDataScreen(): ReactElement {
         <PageHeading title={t('deleteData.heading')} message={t('deleteData.message')} />
         <ListGroup>
           <ListRow
+            icon="export"
+            title={t('deleteData.exportFirst')}
+            onPress={() => navigation.navigate('Export')}
+          />
+        </ListGroup>
+        <ListGroup>
+          <ListRow
             icon="delete"
             title={t('deleteData.deletedTitle')}
             subtitle={t('deleteData.deletedMessage')}
@@ -79,13 +86,6 @@ export function DeleteDataScreen(): ReactElement {
             icon="premium"
             title={t('deleteData.keptTitle')}
             subtitle={t('deleteData.keptMessage')}
-          />
-        </ListGroup>
-        <ListGroup>
-          <ListRow
-            icon="export"
-            title={t('deleteData.exportFirst')}
-            onPress={() => navigation.navigate('Export')}
           />
         </ListGroup>
       </ScreenBody>

@@ -11,6 +11,7 @@ import { Notice } from '@/components/molecules/notice';
 import { ScreenBody } from '@/components/molecules/screen-body';
 import { LibraryContents } from '@/components/organisms/library-contents';
 import { useDependencies } from '@/hooks/use-dependencies';
+import { useDoubleTapGuard } from '@/hooks/use-double-tap-guard';
 import { useLeaveConfirmation } from '@/hooks/use-leave-confirmation';
 import { useLongTask } from '@/hooks/use-long-task';
 import { useTransferErrorMessage } from '@/hooks/use-transfer-error-message';
@@ -33,6 +34,7 @@ export function CreateExportStep({ onCreated }: CreateExportStepProps): ReactEle
   const { size, isError, refetch } = useLibrarySize();
   const { progress, error, runTask, cancelTask } = useLongTask();
   const getErrorMessage = useTransferErrorMessage();
+  const guardPress = useDoubleTapGuard();
   const isRunning = progress !== null;
   useLeaveConfirmation(isRunning ? t('export.confirmStop', { returnObjects: true }) : null);
 
@@ -63,9 +65,17 @@ export function CreateExportStep({ onCreated }: CreateExportStepProps): ReactEle
       key={String(isRunning)}
       footer={
         isRunning ? (
-          <Button label={t('common.cancel')} variant="secondary" onPress={cancelTask} />
+          <Button
+            label={t('common.cancel')}
+            variant="secondary"
+            onPress={() => guardPress(cancelTask)}
+          />
         ) : (
-          <Button label={t('export.create')} icon="export" onPress={createExport} />
+          <Button
+            label={t('export.create')}
+            icon="export"
+            onPress={() => guardPress(createExport)}
+          />
         )
       }
     >

@@ -17,6 +17,7 @@ async function renderExportScreen() {
   const { pressButton } = await renderInStack(runtime, ExportScreen);
   return {
     ...services,
+    pressButton,
     async pressButtons(...names: string[]) {
       for (const name of names) await pressButton(name);
     },
@@ -93,4 +94,16 @@ it('returns to the start without an error on Cancel', async () => {
 
   expect(screen.getByRole('button', { name: 'Create export' })).toBeOnTheScreen();
   expect(screen.queryByText("The export wasn't created")).not.toBeOnTheScreen();
+});
+
+it('finishes the export after a double tap, whose second tap lands on Cancel', async () => {
+  const { pressButton, fileStore } = await renderExportScreen();
+  jest
+    .spyOn(fileStore, 'getFreeBytes')
+    .mockImplementation(() => new Promise((resolve) => setTimeout(() => resolve(1e9), 1_000)));
+  await pressButton('Create export', 150);
+
+  await pressButton('Cancel', 5_000);
+
+  expect(screen.getByText('Your export is ready')).toBeOnTheScreen();
 });

@@ -7,6 +7,7 @@ import { FadeIn } from '@/components/atoms/fade-in';
 import { Screen } from '@/components/molecules/screen';
 import { ScreenBody } from '@/components/molecules/screen-body';
 import { useAndroidBack } from '@/hooks/use-android-back';
+import { useDoubleTapGuard } from '@/hooks/use-double-tap-guard';
 import { EMPTY_WORK_PROFILE } from '@/lib/profile/work-profile';
 import { AIStatusDetails } from '@/screens/ai-status/ai-status-details';
 import { useAppDispatch } from '@/store/hooks';
@@ -19,6 +20,7 @@ import { StepHeader, type Step } from './step-header';
 export function OnboardingScreen(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const guardPress = useDoubleTapGuard();
   const [step, setStep] = useState<Step>(1);
   const [profile, setProfile] = useState(EMPTY_WORK_PROFILE);
   const goBack = (): void => setStep(step === 3 ? 2 : 1);
@@ -29,12 +31,20 @@ export function OnboardingScreen(): ReactElement {
     <Screen>
       <StepHeader step={step} onBack={goBack} />
       <FadeIn key={step} style={styles.page}>
-        {step === 1 && <PrivacyPage onContinue={() => setStep(2)} />}
+        {step === 1 && <PrivacyPage onContinue={() => guardPress(() => setStep(2))} />}
         {step === 2 && (
-          <ProfilePage profile={profile} onChange={setProfile} onContinue={() => setStep(3)} />
+          <ProfilePage
+            profile={profile}
+            onChange={setProfile}
+            onContinue={() => guardPress(() => setStep(3))}
+          />
         )}
         {step === 3 && (
-          <ScreenBody footer={<Button label={t('onboarding.start')} onPress={finishOnboarding} />}>
+          <ScreenBody
+            footer={
+              <Button label={t('onboarding.start')} onPress={() => guardPress(finishOnboarding)} />
+            }
+          >
             <AIStatusDetails />
           </ScreenBody>
         )}

@@ -55,6 +55,15 @@ describe('recording', () => {
     expect(screen.getByText('00:04')).toBeOnTheScreen();
   });
 
+  it('keeps recording after a double tap on the microphone', async () => {
+    const { pressButton } = await openRecordScreen();
+    await pressButton('Start recording', 150);
+
+    await pressButton('Stop', 1_000);
+
+    expect(screen.getByText('Recording')).toBeOnTheScreen();
+  });
+
   it('says that a call paused it', async () => {
     const { pressButton, services } = await openRecordScreen();
     await pressButton('Start recording', 2_000);

@@ -63,7 +63,7 @@ export function Recorder({ draft }: { draft: Draft }): ReactElement {
     return runAction(async () => {
       playHaptic('record');
       await session.finish();
-      // A double tap on the microphone stops before anything is captured.
+      // The microphone may have delivered nothing yet.
       if (getRecordingPhase(session.getState()) === 'idle') return;
       navigation.dispatch(StackActions.replace('Editor', { draftId: draft.id }));
     });

@@ -6,6 +6,7 @@ import { AppText } from '@/components/atoms/app-text';
 import { Icon } from '@/components/atoms/icon';
 import { Touchable } from '@/components/atoms/touchable';
 import { COLORS, RADII, SOURCE_ACCENTS, SPACING } from '@/constants/theme';
+import { useDoubleTapGuard } from '@/hooks/use-double-tap-guard';
 import { ColorSchemeContext, useTheme } from '@/hooks/use-theme';
 import type { RecordingPhase } from '@/lib/recording/recording-state';
 
@@ -36,6 +37,7 @@ export function RecordingControls({
 }: RecordingControlsProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const guardPress = useDoubleTapGuard();
   const isIdle = phase === 'idle';
   const isRecording = phase === 'recording';
   const sideLabel = t(isRecording ? 'record.pause' : 'record.resume');
@@ -46,7 +48,7 @@ export function RecordingControls({
         {!isIdle && (
           <Touchable
             aria-label={sideLabel}
-            onPress={isRecording ? onPause : onStart}
+            onPress={() => guardPress(isRecording ? onPause : onStart)}
             style={styles.control}
           >
             <View style={styles.halo}>
@@ -64,7 +66,7 @@ export function RecordingControls({
       </View>
       <Touchable
         aria-label={t(isIdle ? 'record.start' : 'record.stop')}
-        onPress={isIdle ? onStart : onStop}
+        onPress={() => guardPress(isIdle ? onStart : onStop)}
         style={styles.control}
       >
         <View style={[styles.halo, { backgroundColor: colors.voiceBackground }]}>

@@ -23,6 +23,9 @@ import type { ImportActions } from './use-import-actions';
 import { useRemovePage } from './use-remove-page';
 import { useShutter } from './use-shutter';
 
+/** Larger text would take the camera's room on a short screen. */
+const MAX_MESSAGE_FONT_SCALE = 1.4;
+
 interface CaptureViewProps {
   draft: Draft;
   cameraStatus: CameraStatus;
@@ -91,7 +94,13 @@ export function CaptureView({
         shutter={shutter}
       />
       {isFull && (
-        <AppText variant="secondary" color="textPrimary" isCentered style={styles.message}>
+        <AppText
+          variant="secondary"
+          color="textPrimary"
+          isCentered
+          maxFontSizeMultiplier={MAX_MESSAGE_FONT_SCALE}
+          style={styles.message}
+        >
           {t('scan.pageLimit', { limit: MAX_PAGE_COUNT })}
         </AppText>
       )}
@@ -99,7 +108,12 @@ export function CaptureView({
         <PageStrip pages={draft.pages} onSelectPage={onSelectPage} onRemovePage={removePage} />
       ) : (
         <View style={styles.hint}>
-          <AppText variant="secondary" isCentered style={styles.message}>
+          <AppText
+            variant="secondary"
+            isCentered
+            maxFontSizeMultiplier={MAX_MESSAGE_FONT_SCALE}
+            style={styles.message}
+          >
             {t('scan.hint')}
           </AppText>
         </View>

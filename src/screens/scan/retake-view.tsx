@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/atoms/button';
+import { IconButton } from '@/components/atoms/icon-button';
 import type { Draft, DraftPage } from '@/lib/drafts/draft';
 import { useRetakePageMutation } from '@/store/scan-api';
 
@@ -47,10 +47,10 @@ export function RetakeView({
       <ShutterBar
         shutter={shutter}
         leading={
-          <Button
+          <IconButton
+            icon="close"
             label={t('common.cancel')}
-            variant="plain"
-            isCompact
+            background="surface"
             isDisabled={shutter.isCapturing}
             onPress={onClose}
           />

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { ScreenHeader } from '@/components/molecules/screen-header';
 import { useAction } from '@/hooks/use-action';
 import { useDependencies } from '@/hooks/use-dependencies';
+import { useDoubleTapGuard } from '@/hooks/use-double-tap-guard';
 import { useLeaveDraft } from '@/hooks/use-leave-draft';
 import { hasUnsavedContent, type Draft } from '@/lib/drafts/draft';
 import { recognisePendingPages } from '@/lib/scan/recognise-pages';
@@ -26,6 +27,7 @@ export function ScanContent({ draft }: { draft: Draft }): ReactElement {
   const navigation = useNavigation();
   const { library } = useDependencies();
   const runAction = useAction();
+  const guardPress = useDoubleTapGuard();
   const task = usePageTask();
   const cameraStatus = useCameraStatus();
   const importActions = useImportActions(draft, task);
@@ -63,7 +65,7 @@ export function ScanContent({ draft }: { draft: Draft }): ReactElement {
         <TaskProgress
           progress={task.progress}
           isCancelling={task.isCancelling}
-          onCancel={task.cancel}
+          onCancel={() => guardPress(task.cancel)}
         />
       </>
     );
@@ -97,7 +99,7 @@ export function ScanContent({ draft }: { draft: Draft }): ReactElement {
       cameraStatus={cameraStatus}
       importActions={importActions}
       onSelectPage={reviewPage}
-      onDone={() => runAction(finishScan)}
+      onDone={() => guardPress(() => runAction(finishScan))}
     />
   );
 }
