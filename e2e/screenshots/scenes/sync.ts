@@ -64,8 +64,10 @@ export const scenes: Scene[] = [
   {
     name: 'sync-join',
     isMain: true,
-    hasSampleLibrary: true,
     async run(firstDevice) {
+      await firstDevice.addItems([
+        { title: 'Parking permit', body: 'Renew the permit by Friday.' },
+      ]);
       await firstDevice.waitForIdleQueue();
       await openSyncScreen(firstDevice);
       const recoveryCode = await turnSyncOn(firstDevice);
@@ -86,7 +88,7 @@ export const scenes: Scene[] = [
       await waitForText('Up to date');
       await press('Back');
       await press('Back');
-      await waitForText('Budget review follow-ups');
+      await waitForText('Parking permit');
       await takeShot('home');
     },
   },
