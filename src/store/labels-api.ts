@@ -2,8 +2,10 @@ import { createLabel, deleteLabel, mergeLabel, renameLabel } from '@/lib/labels/
 import type { Label, LabelKind } from '@/lib/labels/label';
 import {
   countUncategorisedItems,
+  listLabelCounts,
   listLabels,
   type ItemCounts,
+  type LabelCount,
   type LabelUsage,
 } from '@/lib/labels/list-labels';
 
@@ -13,6 +15,10 @@ const labelsApi = api.injectEndpoints({
   endpoints: (build) => ({
     listLabels: build.query<LabelUsage[], LabelKind>({
       queryFn: createQueryFn(({ library }, kind) => listLabels(library.database, kind)),
+      providesTags: ['Labels'],
+    }),
+    listLabelCounts: build.query<LabelCount[], LabelKind>({
+      queryFn: createQueryFn(({ library }, kind) => listLabelCounts(library.database, kind)),
       providesTags: ['Labels'],
     }),
     countUncategorisedItems: build.query<ItemCounts, void>({
@@ -44,6 +50,7 @@ const labelsApi = api.injectEndpoints({
 
 export const {
   useListLabelsQuery,
+  useListLabelCountsQuery,
   useCountUncategorisedItemsQuery,
   useCreateLabelMutation,
   useRenameLabelMutation,

@@ -4,7 +4,7 @@ import { createTestLibrary } from '../../../test/create-test-library';
 import { seedItem } from '../../../test/seed-item';
 import { createLabel, deleteLabel, mergeLabel, renameLabel } from './edit-labels';
 import { findLabelByName, insertLabelIfMissing } from './label-rows';
-import { countUncategorisedItems, listLabels, listMostUsedLabelNames } from './list-labels';
+import { countUncategorisedItems, listLabelCounts, listLabels } from './list-labels';
 
 let library;
 
@@ -120,13 +120,17 @@ it('follows a merge that arrived before its target', async () => {
   expect(await readCounts('category')).toEqual({ Travel: 1 });
 });
 
-it('ranks label names by use, with the uses of merged labels', async () => {
+it('counts an item once for the tags that were merged into one', async () => {
   await createLabel(library, 'tag', 'unused');
   await seedItem(library, { tagNames: ['budget', 'trips'] });
-  await seedItem(library, { tagNames: ['travel'] });
+  await seedItem(library, { tagNames: ['travel', 'trips'] });
   await mergeLabel(library, 'tag', await findId('tag', 'trips'), await findId('tag', 'travel'));
 
-  const names = await listMostUsedLabelNames(library.database, 'tag', 10);
+  const labels = await listLabelCounts(library.database, 'tag');
 
-  expect(names).toEqual(['travel', 'budget', 'unused']);
+  expect(labels.map(({ name, itemCount }) => [name, itemCount])).toEqual([
+    ['travel', 2],
+    ['budget', 1],
+    ['unused', 0],
+  ]);
 });

@@ -8,6 +8,7 @@ export interface ItemCounts {
   countsBySource: Record<ItemSource, number>;
 }
 
+export type LabelCount = Label & Pick<ItemCounts, 'itemCount'>;
 export type LabelUsage = Label & ItemCounts;
 
 type CountRow = Record<ItemSource | 'item_count', number>;
@@ -25,9 +26,12 @@ const ITEM_LABEL_JOINS = {
   tag: 'items CROSS JOIN item_tags ON item_id = items.id CROSS JOIN tags ON tags.id = tag_id',
 };
 
-const ASSIGNMENT_COUNTS = {
-  category: 'SELECT count(*) FROM items WHERE category_id = assigned.id',
-  tag: 'SELECT count(*) FROM item_tags WHERE tag_id = assigned.id',
+/** Counts the items that show the row `label`, and reads no row of `items`. */
+const ITEM_COUNT_QUERIES = {
+  category: `SELECT count(*) FROM categories JOIN items ON category_id = categories.id
+             WHERE categories.resolved_id = label.id`,
+  tag: `SELECT count(DISTINCT item_id) FROM tags JOIN item_tags ON tag_id = tags.id
+        WHERE tags.resolved_id = label.id`,
 };
 
 function toItemCounts({ item_count, scan, voice, manual }: CountRow): ItemCounts {
@@ -47,20 +51,16 @@ export async function listLabels(executor: SqlExecutor, kind: LabelKind): Promis
   return rows.map((row) => ({ ...toLabel(row), ...toItemCounts(row) }));
 }
 
-/** Returns the names of the `limit` most used labels, at a fraction of the cost of `listLabels`. */
-export async function listMostUsedLabelNames(
+/** Like `listLabels` without the counts by source, which are most of its cost. */
+export async function listLabelCounts(
   executor: SqlExecutor,
   kind: LabelKind,
-  limit: number,
-): Promise<string[]> {
-  const table = LABEL_TABLES[kind];
-  const rows = await executor.query<{ name: string }>(
-    `SELECT active.name FROM ${table} AS assigned
-     JOIN ${table} AS active ON active.id = assigned.resolved_id
-     GROUP BY active.id ORDER BY sum((${ASSIGNMENT_COUNTS[kind]})) DESC, active.name_key LIMIT ?`,
-    [limit],
+): Promise<LabelCount[]> {
+  const rows = await executor.query<LabelRow & { item_count: number }>(
+    `SELECT id, name, created_by_ai, (${ITEM_COUNT_QUERIES[kind]}) AS item_count
+     FROM ${LABEL_TABLES[kind]} AS label WHERE resolved_id = id ORDER BY item_count DESC, name_key`,
   );
-  return rows.map((row) => row.name);
+  return rows.map((row) => ({ ...toLabel(row), itemCount: row.item_count }));
 }
 
 export async function countUncategorisedItems(executor: SqlExecutor): Promise<ItemCounts> {

@@ -11,9 +11,13 @@ export function createMediaPath(library: Library, extension: string): string {
 }
 
 /** Deletes those of `paths` that no item, draft or writer refers to. */
-export function deleteUnreferencedFiles(library: Library, paths: readonly string[]): Promise<void> {
+export async function deleteUnreferencedFiles(
+  library: Library,
+  paths: readonly string[],
+): Promise<void> {
+  if (paths.length === 0) return;
   // The transaction keeps a row that names one of the files from being inserted meanwhile.
-  return library.database.runTransaction(async (transaction) => {
+  await library.database.runTransaction(async (transaction) => {
     const rows = await transaction.query<{ path: string }>(
       `SELECT DISTINCT value AS path FROM json_each(?)
        WHERE value NOT IN (SELECT image_path FROM pages)
