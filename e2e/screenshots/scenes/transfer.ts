@@ -70,7 +70,7 @@ export const scenes: Scene[] = [
       await device.waitForText('This phone holds the only copy');
       await device.takeShot('home-notice');
       await device.press('Settings');
-      await device.page.getByText('Terms', { exact: false }).scrollIntoViewIfNeeded();
+      await device.page.getByText('Terms of use').scrollIntoViewIfNeeded();
       await device.takeShot('settings');
       await device.press(/^Export everything/);
       await device.takeShot('start');
