@@ -154,17 +154,15 @@ export const scenes: Scene[] = [
   {
     name: 'limits',
     choices: { 'AI availability': 'deviceNotSupported' },
-    async run({ press, fill, takeShot, waitForText }) {
-      await press('New note');
-      await fill(
-        'Title',
-        'Warehouse handbook, every chapter of the revised edition with the appendices',
-      );
-      await fill('Text', 'Pallets are counted on the last Friday of the month.\n'.repeat(18_000));
-      await takeShot('editor');
-      await press('Save');
+    async run({ press, addItems, takeShot, waitForText }) {
+      const body = 'Pallets are counted on the last Friday of the month.\n'.repeat(18_000);
+      await addItems([{ title: 'Warehouse handbook', body }]);
+      await press(/^Warehouse handbook/);
       await waitForText('Full text');
       await takeShot('item');
+      await press('Edit');
+      await waitForText(/^Part 1 of/);
+      await takeShot('editor');
     },
   },
 ];

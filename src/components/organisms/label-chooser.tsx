@@ -8,7 +8,7 @@ import { SheetHeader } from '@/components/molecules/sheet-header';
 import { TextField } from '@/components/molecules/text-field';
 import type { LabelKind } from '@/lib/labels/label';
 import { filterLabelsByName, formatLabelName } from '@/lib/labels/label-names';
-import type { LabelUsage } from '@/lib/labels/list-labels';
+import type { LabelCount } from '@/lib/labels/list-labels';
 
 /** A longer list gets a search field, and shows this many matches. */
 const MAX_VISIBLE_COUNT = 8;
@@ -16,8 +16,8 @@ const MAX_VISIBLE_COUNT = 8;
 interface LabelChooserProps {
   kind: LabelKind;
   title: string;
-  labels: readonly LabelUsage[];
-  onChoose(label: LabelUsage): void;
+  labels: readonly LabelCount[];
+  onChoose(label: LabelCount): void;
   /** Rows after the labels. */
   children?: ReactNode;
 }

@@ -11,7 +11,7 @@ import { useOverlays } from '@/hooks/use-overlays';
 import { useTheme } from '@/hooks/use-theme';
 import { UNCATEGORISED_NAME } from '@/lib/drafts/draft';
 import { useAppSelector } from '@/store/hooks';
-import { useListLabelsQuery } from '@/store/labels-api';
+import { useListLabelCountsQuery } from '@/store/labels-api';
 
 import { CategoryPicker } from './category-picker';
 
@@ -25,7 +25,7 @@ export function CategoryField({ categoryName, onChange }: CategoryFieldProps): R
   const { colors } = useTheme();
   const runAction = useAction();
   const { openSheet } = useOverlays();
-  const { data: categories = [] } = useListLabelsQuery('category');
+  const { data: categories = [] } = useListLabelCountsQuery('category');
   const isAIAvailable = useAppSelector((state) => state.settings.aiAvailable);
 
   function formatCategory(name: string | null): string {

@@ -13,7 +13,7 @@ import {
   formatLabelName,
   removeDuplicateNames,
 } from '@/lib/labels/label-names';
-import { useListLabelsQuery } from '@/store/labels-api';
+import { useListLabelCountsQuery } from '@/store/labels-api';
 
 const MAX_SUGGESTION_COUNT = 6;
 
@@ -26,7 +26,7 @@ export function TagsField({ tagNames, onChange }: TagsFieldProps): ReactElement 
   const { t } = useTranslation();
   const runAction = useAction();
   const { openSheet } = useOverlays();
-  const { data: tags = [] } = useListLabelsQuery('tag');
+  const { data: tags = [] } = useListLabelCountsQuery('tag');
 
   function renderSuggestions(input: string, onChoose: (names: string[]) => void): ReactNode {
     const unusedTags = tags.filter(({ name }) => !tagNames.includes(name));

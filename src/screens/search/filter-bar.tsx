@@ -15,7 +15,7 @@ import { DATE_PRESETS, type DayRange } from '@/lib/dates/date-range';
 import { ITEM_SOURCES } from '@/lib/items/item-content';
 import type { LabelKind } from '@/lib/labels/label';
 import { formatLabelName } from '@/lib/labels/label-names';
-import { useListLabelsQuery } from '@/store/labels-api';
+import { useListLabelCountsQuery } from '@/store/labels-api';
 
 import { DateRangePicker } from './date-range-picker';
 import type { SelectedFilters } from './use-search-state';
@@ -38,8 +38,8 @@ export function FilterBar({ filters, onChange }: FilterBarProps): ReactElement {
   const openMenu = useMenu();
   const { openSheet } = useOverlays();
   const options = { skip: !useIsFocused() };
-  const { data: categories } = useListLabelsQuery('category', options);
-  const { data: tags } = useListLabelsQuery('tag', options);
+  const { data: categories } = useListLabelCountsQuery('category', options);
+  const { data: tags } = useListLabelCountsQuery('tag', options);
   const labelsByKind = { category: categories, tag: tags };
 
   function formatLabel(kind: LabelKind, id: string | null | undefined): string | null {

@@ -1,5 +1,5 @@
 import { useNavigation, useNavigationState } from '@react-navigation/native';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
@@ -32,7 +32,9 @@ export function SearchResults({ request, emptyState }: SearchResultsProps): Reac
 
   const pages = isError ? [] : (data?.pages ?? []);
   const count = pages[0]?.totalCount ?? 0;
-  const hasText = request.text !== '';
+  // This describes the request that produced `data`, so it changes only with a result.
+  const [hasText, setHasText] = useState(request.text !== '');
+  if (currentData && hasText !== (request.text !== '')) setHasText(!hasText);
   const countLabel = t(hasText ? 'search.matchCount' : 'common.itemCount', { count });
   useAnnouncement(hasText && currentData ? countLabel : null);
 
