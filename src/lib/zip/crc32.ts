@@ -31,7 +31,8 @@ function createTable(indexBitCount: number, shiftBitCount: number): Int32Array {
  * Returns the CRC-32 of `bytes`, continuing from `previousCrc`.
  *
  * Without a JIT each array access is costly, and this is the hot loop of export and restore. It
- * makes 3 accesses for 4 bytes, where the usual byte table makes 8. It assumes little-endian words.
+ * makes 3 accesses for 4 bytes, where the usual byte table makes 8, and takes 4 words in each
+ * iteration. It assumes little-endian words.
  */
 export function computeCrc32(bytes: Uint8Array, previousCrc = 0): number {
   tables ??= {
@@ -41,12 +42,15 @@ export function computeCrc32(bytes: Uint8Array, previousCrc = 0): number {
   };
   const { byteTable, lowTable, highTable } = tables;
   const alignedBytes = bytes.byteOffset % 4 === 0 ? bytes : new Uint8Array(bytes);
-  const wordCount = bytes.length >>> 2;
+  const wordCount = (bytes.length >>> 4) * 4;
   const words = new Int32Array(alignedBytes.buffer, alignedBytes.byteOffset, wordCount);
 
   let crc = ~previousCrc;
-  for (let index = 0; index < wordCount; index += 1) {
-    const word = words[index]! ^ crc;
+  for (let index = 0; index < wordCount; index += 4) {
+    let word = words[index]! ^ crc;
+    word = words[index + 1]! ^ lowTable[word & 0xffff]! ^ highTable[word >>> 16]!;
+    word = words[index + 2]! ^ lowTable[word & 0xffff]! ^ highTable[word >>> 16]!;
+    word = words[index + 3]! ^ lowTable[word & 0xffff]! ^ highTable[word >>> 16]!;
     crc = lowTable[word & 0xffff]! ^ highTable[word >>> 16]!;
   }
   for (const byte of bytes.subarray(wordCount * 4)) {
