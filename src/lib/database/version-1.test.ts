@@ -1,0 +1,82 @@
+import Sqlite from 'better-sqlite3';
+import { readFileSync } from 'node:fs';
+
+import { readThreadPage } from '@/lib/chat/read-thread';
+import { listDrafts } from '@/lib/drafts/list-drafts';
+import { readItemDetail } from '@/lib/items/item-detail';
+import { listRecentItems } from '@/lib/items/list-items';
+import { readWorkProfile } from '@/lib/profile/work-profile';
+import { searchItems } from '@/lib/search/search-items';
+
+import { createTestLibrary } from '../../../test/create-test-library';
+import { createSqliteDatabase } from '../../../test/fakes/sqlite-database';
+import { editItem } from '../../../test/seed-item';
+
+/** Written by the first release. It is never regenerated: later schemas must migrate it. */
+const FIXTURE_PATH = require.resolve('../../../test/fixtures/database-v1.db');
+
+let library;
+
+beforeEach(async () => {
+  const database = createSqliteDatabase(new Sqlite(readFileSync(FIXTURE_PATH)));
+  library = await createTestLibrary({ database });
+});
+
+async function searchTitles(text, mode = 'keyword') {
+  const { hits } = await searchItems(library, { text, mode, filters: {} }, 0);
+  return hits.map((hit) => hit.item.title);
+}
+
+describe('a version 1 database', () => {
+  it('keeps its items with their media, labels and AI results', async () => {
+    const entries = await listRecentItems(library.database, 0);
+    const items = await Promise.all(entries.map(({ id }) => readItemDetail(library.database, id)));
+
+    expect(items).toMatchObject([
+      {
+        title: 'Expense policy',
+        body: 'Hotels are reimbursed up to $180 a night.',
+        isPinned: true,
+        pages: [{ width: 1500 }, { ocrText: '予算会議は三階です' }],
+        category: { name: 'Policies' },
+        tags: [{ tag: { name: 'travel' }, isFromAI: false }],
+        aiStatus: 'edited',
+      },
+      {
+        title: 'Budget review',
+        summary: 'A short summary from the model.',
+        clips: [{ durationSec: 134 }],
+        aiStatus: 'done',
+      },
+    ]);
+  });
+
+  it('keeps its drafts', async () => {
+    expect(await listDrafts(library.database)).toMatchObject([
+      { title: 'Fire drill', pageCount: 1 },
+    ]);
+  });
+
+  it('keeps its work profile', async () => {
+    expect(await readWorkProfile(library.database)).toMatchObject({ department: 'Purchasing' });
+  });
+
+  it('keeps its answers with their quotes', async () => {
+    const [answer] = await readThreadPage(library.database, 0);
+    expect(answer.citations).toMatchObject([{ quote: 'The budget review moved to Friday.' }]);
+  });
+
+  it.each([
+    ['hotels', 'keyword'],
+    ['予算', 'keyword'],
+    ['hotels reimbursed', 'meaning'],
+  ])('finds "%s" by %s', async (text, mode) => {
+    expect((await searchTitles(text, mode))[0]).toBe('Expense policy');
+  });
+
+  it('accepts an edit', async () => {
+    const [{ id }] = await listRecentItems(library.database, 0);
+    await editItem(library, id, { body: 'Taxis need a receipt.' });
+    expect(await searchTitles('taxis')).toEqual(['Expense policy']);
+  });
+});
