@@ -154,12 +154,14 @@ export const scenes: Scene[] = [
       await device.takeShot('truncated');
       const part = editZipJson(FIXTURE, 'manifest.json', { partNumber: 2, partCount: 3 });
       await chooseFile(device, part, LONG_FILE_NAME);
+      await device.waitForText('This is part 2 of 3');
       await device.takeShot('preview-part');
       await device.setChoice('Disk', 'full');
       await device.press('Restore');
       await device.takeShot('disk-full');
       await device.setChoice('Disk', 'has space');
       await chooseFile(device, FIXTURE, 'Sheaf-2027-01-08-093200.zip');
+      await device.waitForText('Sheaf-2027-01-08-093200.zip');
       await device.takeShot('preview');
       await device.press('Restore');
       await device.waitForText('Restore complete');
