@@ -1,4 +1,4 @@
-import { HouseAdService } from '@/platform/account/house-ad-service';
+import { HouseAdService } from '@/platform/house-ad-service';
 import type { RewardedAdResult } from '@/services/ad-service';
 
 export const AD_OUTCOMES = ['reward', 'close early', 'fail to load', 'show house ad'] as const;

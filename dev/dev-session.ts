@@ -1,6 +1,6 @@
 import type { AppRuntime } from '@/store/create-store';
 
-import { createQuotaControls } from './account/create-quota-controls';
+import { createQuotaControls } from './store/create-quota-controls';
 import type { DevChoice, DevControl } from './dev-control';
 import type { ControlGroup, DevEnvironment } from './dev-environment';
 import { createLibraryControls } from './samples/create-library-controls';

@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import { createAccountFakes } from './fakes/account-fakes';
+import { FakeAdService } from '../dev/FakeAdService';
+import { FakeBilling } from '../dev/FakeBilling';
+import { FakeAppSwitcherCover } from '../dev/lock/fake-app-switcher-cover';
+import { FakeAuthenticator } from '../dev/lock/fake-authenticator';
 import { FakeAppLifecycle } from './fakes/fake-app-lifecycle';
 import { createFakeEngines } from './fakes/fake-local-ai';
 import { MemoryFileStore } from './fakes/memory-file-store';
@@ -8,7 +11,7 @@ import { MemoryKeyValueStore } from './fakes/memory-key-value-store';
 import { createRecordingFakes } from './fakes/recording-fakes';
 import { createScanFakes } from './fakes/scan-fakes';
 import { createSqliteDatabase, openDatabaseHandle } from './fakes/sqlite-database';
-import { createSyncFakes } from './fakes/sync-fakes';
+import { createSyncServices } from './fakes/sync-fakes';
 import { createTransferFakes } from './fakes/transfer-fakes';
 
 /** One phone. Its storage outlives an app, so rendering again with it is a relaunch. */
@@ -24,12 +27,16 @@ export function createTestServices() {
     keyValueStore: new MemoryKeyValueStore(),
     fileStore,
     localAI: Object.assign(speechRecognizer, createFakeEngines()),
+    appVersion: '1.2.3',
+    authenticator: new FakeAuthenticator(),
+    appSwitcherCover: new FakeAppSwitcherCover(),
+    ads: new FakeAdService(),
+    billing: new FakeBilling(new MemoryKeyValueStore()),
     systemAppearance: { setColorScheme: jest.fn() },
     systemSettings: { openAppSettings: jest.fn(async () => {}) },
     ...recordingFakes,
-    ...createAccountFakes(fileStore),
     ...createScanFakes(fileStore),
-    ...createSyncFakes(fileStore),
+    ...createSyncServices(),
     ...createTransferFakes(fileStore),
   };
 }

@@ -1,10 +1,11 @@
-import { createAccountFeature } from '../account/create-account-feature';
-import { createStoreFeature } from '../account/create-store-feature';
+import appConfig from '../../app.json';
 import { createAIFeature } from '../ai/create-ai-feature';
 import { createChoice } from '../dev-control';
 import type { ControlGroup, DevEnvironment } from '../dev-environment';
+import { createLockFeature } from '../lock/create-lock-feature';
 import { createRecordingFeature } from '../recording/create-recording-feature';
 import { createScanFeature } from '../scan/create-scan-feature';
+import { createStoreFeature } from '../store/create-store-feature';
 import { createSyncFeature } from '../sync/create-sync-feature';
 import { createTransferFeature } from '../transfer/create-transfer-feature';
 import { BrowserFileStore } from './browser-file-store';
@@ -24,7 +25,7 @@ export async function createBrowserEnvironment(deviceName: string): Promise<DevE
   const ai = createAIFeature(fileStore, () => appLifecycle.emitState('active'));
   const scan = createScanFeature(context);
   const recording = createRecordingFeature(context);
-  const account = createAccountFeature(context);
+  const lock = createLockFeature();
   const store = createStoreFeature(keyValueStore);
   const sync = createSyncFeature(context);
   const transfer = createTransferFeature(context);
@@ -51,6 +52,7 @@ export async function createBrowserEnvironment(deviceName: string): Promise<DevE
   return {
     services: {
       openDatabase: () => openBrowserDatabase(storage.databaseDirectory, faults),
+      appVersion: appConfig.expo.version,
       createId: () => crypto.randomUUID(),
       appLifecycle,
       keyValueStore,
@@ -66,11 +68,11 @@ export async function createBrowserEnvironment(deviceName: string): Promise<DevE
       },
       ...scan.services,
       ...recordingServices,
-      ...account.services,
+      ...lock.services,
       ...store.services,
       ...sync.services,
       ...transfer.services,
     },
-    controlGroups: [phone, ai, scan, recording, account, store, sync, transfer],
+    controlGroups: [phone, ai, scan, recording, lock, store, sync, transfer],
   };
 }

@@ -4,7 +4,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { App } from '@/app';
 import { createDeviceServices } from '@/platform/create-device-services';
 
-import { createStoreFeature } from '../account/create-store-feature';
+import { createStoreFeature } from '../store/create-store-feature';
 import { DevSession } from '../dev-session';
 import { DevPanelOverlay } from '../panel/dev-panel-overlay';
 

@@ -1,5 +1,7 @@
-import type { AccountServices } from './account-services';
+import type { AdService } from './ad-service';
 import type { AppLifecycle } from './app-lifecycle';
+import type { AppSwitcherCover } from './app-switcher-cover';
+import type { Authenticator } from './authenticator';
 import type { BillingService } from './billing-service';
 import type { Database } from './database';
 import type { FileStore } from './file-store';
@@ -14,16 +16,20 @@ import type { SystemSettings } from './system-settings';
 import type { TransferServices } from './transfer-services';
 
 /** Everything that needs a phone. An entry point creates it and hands it to `<App>`. */
-export interface Services
-  extends AccountServices, RecordingServices, ScanServices, SyncServices, TransferServices {
+export interface Services extends RecordingServices, ScanServices, SyncServices, TransferServices {
   /** Opens the library's database, and excludes the library from OS backups. */
   openDatabase(): Promise<Database>;
   /** Returns a random version 4 UUID. */
   createId(): string;
+  /** The version that the stores show, such as `1.0.0`. */
+  appVersion: string;
   appLifecycle: AppLifecycle;
   keyValueStore: KeyValueStore;
   fileStore: FileStore;
   localAI: LocalAI;
+  authenticator: Authenticator;
+  appSwitcherCover: AppSwitcherCover;
+  ads: AdService;
   billing: BillingService;
   pdfRenderer: PdfRenderer;
   systemAppearance: SystemAppearance;

@@ -1,5 +1,3 @@
-import type { FileStore } from '@/services/file-store';
-
 import { FakeCloudStorage } from '../../dev/sync/fake-cloud-storage';
 import { createFakeKeyStore } from '../../dev/sync/fake-key-store';
 import { MemoryKeyValueStore } from './memory-key-value-store';
@@ -14,8 +12,4 @@ export function createSyncServices(cloud: MemoryCloud = new Map()) {
     cipher: nodeCipher,
     keyStore: createFakeKeyStore(new MemoryKeyValueStore()),
   };
-}
-
-export function createSyncFakes(_fileStore: FileStore) {
-  return createSyncServices();
 }

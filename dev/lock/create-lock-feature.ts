@@ -1,21 +1,18 @@
-import type { AccountServices } from '@/services/account-services';
+import type { Services } from '@/services/services';
 
-import appConfig from '../../app.json';
 import { createChoice, type DevFeature } from '../dev-control';
-import type { FeatureContext } from '../feature-context';
 import { FakeAppSwitcherCover } from './fake-app-switcher-cover';
 import { FakeAuthenticator, PROMPT_OUTCOMES, SCREEN_LOCKS } from './fake-authenticator';
 
-export function createAccountFeature(
-  _context: FeatureContext,
-): DevFeature<Omit<AccountServices, 'ads'>> {
+export function createLockFeature(): DevFeature<
+  Pick<Services, 'authenticator' | 'appSwitcherCover'>
+> {
   const authenticator = new FakeAuthenticator();
 
   return {
     title: 'App lock',
     services: {
       appSwitcherCover: new FakeAppSwitcherCover(),
-      appVersion: appConfig.expo.version,
       authenticator,
     },
     controls: [
