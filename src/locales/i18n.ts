@@ -1,15 +1,7 @@
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
-import account from './en/account.json';
-import core from './en/core.json';
-import recording from './en/recording.json';
-import scan from './en/scan.json';
-import search from './en/search.json';
-import sync from './en/sync.json';
-import transfer from './en/transfer.json';
-
-const en = { ...core, ...account, ...recording, ...scan, ...search, ...sync, ...transfer };
+import en from './en.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
