@@ -52,7 +52,9 @@ export function createConflictCopy(winner: SyncRecord, loser: SyncRecord): SyncR
   const id = deriveId('conflictCopy', loser.id, deviceId, vector[deviceId] ?? 0);
   return {
     id,
-    version: { vector: { [deviceId]: 1 }, updatedAt, deviceId },
+    // The copy is its own author. A device that restores this id from an export counts its own
+    // change from 1 too, and one version must never name two values.
+    version: { vector: { [id]: 1 }, updatedAt, deviceId: id },
     data: { kind: 'item', value: { ...content, id, conflictOfId: loser.id } },
   };
 }
