@@ -2,6 +2,16 @@ const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 const ES_MODULE_PACKAGES = 'reicon-react-native|immer|react-redux|stemmer|@noble';
 
+/** Libraries that need none of the Babel preset's plugins once Reanimated is mocked. */
+const ESBUILD_PACKAGES = `${ES_MODULE_PACKAGES}|@react-navigation|react-native-(reanimated|worklets|gesture-handler|svg|screens|modalize)`;
+
+/** Babel keeps test files, whose `jest.mock` calls it hoists, and React Native and Expo themselves. */
+const ESBUILD_TRANSFORM = {
+  [`/node_modules/(${ESBUILD_PACKAGES})/.*\\.[jt]sx?$`]: '<rootDir>/test/esbuild-transformer.js',
+  '^(?!.*(/node_modules/|\\.test\\.|mock-native-modules)).*\\.tsx?$':
+    '<rootDir>/test/esbuild-transformer.js',
+};
+
 function createPlatformProject(platform) {
   const [dependencyPattern, ...otherPatterns] = transformIgnorePatterns;
   return {
@@ -14,8 +24,9 @@ function createPlatformProject(platform) {
     setupFilesAfterEnv: ['<rootDir>/test/fail-on-console-output.ts'],
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/src/$1',
-      '^reicon-react-native/icons/(.*)$': '<rootDir>/node_modules/reicon-react-native/icons/$1.js',
+      '^reicon-react-native/(.*)$': '<rootDir>/node_modules/reicon-react-native/$1.js',
     },
+    transform: ESBUILD_TRANSFORM,
     transformIgnorePatterns: [
       dependencyPattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES}|`),
       ...otherPatterns,
@@ -30,10 +41,13 @@ const plainProject = {
   testMatch: ['<rootDir>/**/*.test.ts'],
   testPathIgnorePatterns: ['/node_modules/', '<rootDir>/src/platform/'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  transform: { ...ESBUILD_TRANSFORM, '\\.tsx?$': 'babel-jest' },
   transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES})/)`],
 };
 
 module.exports = {
   projects: [plainProject, createPlatformProject('ios'), createPlatformProject('android')],
+  // The default leaves a core idle, which is half of a two-core machine.
+  maxWorkers: '100%',
   testTimeout: 60_000,
 };
