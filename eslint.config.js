@@ -84,7 +84,12 @@ module.exports = defineConfig([
     },
   },
   { files: ['*.js', 'dev/*.js', 'plugins/*.js'], languageOptions: { globals: globals.node } },
-  { files: ['dev/public/**'], languageOptions: { globals: globals.worker } },
+  {
+    files: ['dev/public/**'],
+    languageOptions: { globals: globals.worker },
+    // vendor/ exists only once the dev server has started.
+    rules: { 'import/no-unresolved': ['error', { ignore: ['^\\./vendor/'] }] },
+  },
   {
     files: ['**/*.ts', '**/*.tsx'],
     ignores: [...TEST_FILES, 'test/**', 'e2e/**'],
