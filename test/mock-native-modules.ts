@@ -16,7 +16,7 @@ jest.mock('react-native-modalize/lib/utils/libraries', () => ({
   isBelowRN65: false,
   isRNGH2: () => true,
 }));
-// No test looks at an animation or inside an icon, and rendering them takes a third of the time.
+// No test looks at an animation or inside an icon, and both are slow to render.
 jest.mock('react-native-reanimated', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
   useReducedMotion: () => false,
