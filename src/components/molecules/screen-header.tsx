@@ -6,7 +6,7 @@ import { AppText } from '@/components/atoms/app-text';
 import { IconButton } from '@/components/atoms/icon-button';
 import { GUTTER, SPACING } from '@/constants/theme';
 
-interface ScreenHeaderProps {
+export interface ScreenHeaderProps {
   /** A string is the screen's heading; an element is shown as it is. */
   title?: ReactNode;
   /** Without it, the header is that of a tab and has a large title. */

@@ -3,10 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/molecules/empty-state';
-import { LoadError } from '@/components/molecules/load-error';
-import { LoadingState } from '@/components/molecules/loading-state';
 import { Screen } from '@/components/molecules/screen';
-import { ScreenHeader } from '@/components/molecules/screen-header';
+import { ScreenPlaceholder } from '@/components/organisms/screen-placeholder';
 import type { StackRoutes } from '@/navigation/routes';
 import { useLoadDraftForEditingQuery } from '@/store/drafts-api';
 
@@ -23,25 +21,24 @@ export function EditorScreen({
     refetch,
   } = useLoadDraftForEditingQuery(route.params.draftId);
 
-  if (draft) {
-    return (
-      <Screen>
-        <EditorForm key={draft.id} draft={draft} />
-      </Screen>
-    );
-  }
-
   return (
     <Screen>
-      <ScreenHeader backIcon="close" onBack={navigation.goBack} />
-      {isError && <LoadError onRetry={refetch} />}
-      {!isError && draft === undefined && <LoadingState />}
-      {draft === null && (
-        <EmptyState
-          icon="document"
-          title={t('editor.missingTitle')}
-          message={t('editor.missingMessage')}
-        />
+      {draft ? (
+        <EditorForm key={draft.id} draft={draft} />
+      ) : (
+        <ScreenPlaceholder
+          backIcon="close"
+          onBack={navigation.goBack}
+          isMissing={draft === null}
+          isError={isError}
+          onRetry={refetch}
+        >
+          <EmptyState
+            icon="document"
+            title={t('editor.missingTitle')}
+            message={t('editor.missingMessage')}
+          />
+        </ScreenPlaceholder>
       )}
     </Screen>
   );

@@ -4,10 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/button';
 import { EmptyState } from '@/components/molecules/empty-state';
-import { LoadError } from '@/components/molecules/load-error';
-import { LoadingState } from '@/components/molecules/loading-state';
 import { Screen } from '@/components/molecules/screen';
-import { ScreenHeader } from '@/components/molecules/screen-header';
+import { ScreenPlaceholder } from '@/components/organisms/screen-placeholder';
 import type { StackRoutes } from '@/navigation/routes';
 import { useGetItemQuery } from '@/store/items-api';
 
@@ -21,23 +19,25 @@ export function ItemScreen({
   const { itemId, passage } = route.params;
   const { currentData: item, isError, refetch } = useGetItemQuery(itemId);
 
-  if (item) {
-    return (
-      <Screen>
-        <ItemView key={item.id} item={item} passage={passage} />
-      </Screen>
-    );
-  }
-
   return (
     <Screen>
-      <ScreenHeader onBack={navigation.goBack} />
-      {isError && item === undefined && <LoadError onRetry={refetch} />}
-      {!isError && item === undefined && <LoadingState />}
-      {item === null && (
-        <EmptyState icon="delete" title={t('item.missingTitle')} message={t('item.missingMessage')}>
-          <Button label={t('item.goBack')} isCompact onPress={navigation.goBack} />
-        </EmptyState>
+      {item ? (
+        <ItemView key={item.id} item={item} passage={passage} />
+      ) : (
+        <ScreenPlaceholder
+          onBack={navigation.goBack}
+          isMissing={item === null}
+          isError={isError}
+          onRetry={refetch}
+        >
+          <EmptyState
+            icon="delete"
+            title={t('item.missingTitle')}
+            message={t('item.missingMessage')}
+          >
+            <Button label={t('item.goBack')} isCompact onPress={navigation.goBack} />
+          </EmptyState>
+        </ScreenPlaceholder>
       )}
     </Screen>
   );
