@@ -22,7 +22,13 @@ export interface CloudStorage {
   listObjects(): Promise<string[]>;
   /** Returns null when the object does not exist or has not reached this device yet. */
   readObject(name: string): Promise<Uint8Array | null>;
+  /** On iCloud the upload follows later, and `hasPendingUploads` reports it. */
   writeObject(name: string, bytes: Uint8Array): Promise<void>;
   /** Resolves when the object does not exist, too. */
   deleteObject(name: string): Promise<void>;
+  /**
+   * Returns whether an object that this device wrote, in any launch, has yet to reach the provider.
+   * Rejects with code `cloudFull` when one exceeds the account's quota.
+   */
+  hasPendingUploads(): Promise<boolean>;
 }

@@ -58,6 +58,14 @@ describe('DriveStorage', () => {
     await expect(drive.deleteObject('object')).resolves.toBeUndefined();
   });
 
+  it('has no pending upload after a write', async () => {
+    const { drive } = createDrive();
+
+    await drive.writeObject('object', BYTES);
+
+    expect(await drive.hasPendingUploads()).toBe(false);
+  });
+
   it('syncs a library between two devices', async () => {
     const [first, second] = [await createTestLibrary(), await createTestLibrary()];
     const firstServices = { ...createSyncServices(), cloudStorage: createDrive().drive };
@@ -153,7 +161,7 @@ describe('failures', () => {
     [403, 'userRateLimitExceeded'],
     [500, 'backendError'],
     [503, 'backendError'],
-  ])('repeats a request after status %i (%s)', async (status, reason) => {
+  ])('retries a request after status %i (%s)', async (status, reason) => {
     server.queuedResponses.push(createErrorResponse(status, reason));
 
     await createDrive().drive.writeObject('object', BYTES);
@@ -161,7 +169,7 @@ describe('failures', () => {
     expect(server.files).toHaveLength(1);
   });
 
-  it('gives up on a server that keeps failing', async () => {
+  it('rejects after the last retry', async () => {
     server.queuedResponses.push(
       ...Array(5).fill({ status: 502, body: '<html>Bad gateway</html>' }),
     );
@@ -172,7 +180,7 @@ describe('failures', () => {
     expect(server.requestCount).toBe(3);
   });
 
-  it('reports a full quota without repeating the upload', async () => {
+  it('reports a full quota without retrying the upload', async () => {
     server.queuedResponses.push(createErrorResponse(403, 'storageQuotaExceeded'));
 
     await expect(createDrive().drive.writeObject('object', BYTES)).rejects.toMatchObject({
@@ -184,7 +192,7 @@ describe('failures', () => {
   it.each([
     ['a web page', { status: 200, body: '<html>Sign in to Wi-Fi</html>' }],
     ['status 404', createErrorResponse(404, 'notFound')],
-  ])('does not take %s for an empty listing', async (_description, response) => {
+  ])('does not read %s as an empty listing', async (_description, response) => {
     server.queuedResponses.push(response);
 
     await expect(createDrive().drive.listObjects()).rejects.toMatchObject({

@@ -12,7 +12,7 @@ interface MockFile {
   bytes: Buffer;
 }
 
-export interface MockResponse {
+interface MockResponse {
   status: number;
   body?: string | Buffer;
 }
@@ -33,7 +33,7 @@ function parseParts(contentType: string, body: Buffer): Buffer[] {
 export class MockDriveServer {
   files: MockFile[] = [];
   validToken = 'token-1';
-  /** Each answers one request, in place of the normal response. */
+  /** Each replaces the normal response to one request. */
   readonly queuedResponses: MockResponse[] = [];
   requestCount = 0;
   private lastFileId = 0;
@@ -56,7 +56,7 @@ export class MockDriveServer {
     this.server.close();
   }
 
-  /** Makes the server close each connection without an answer. */
+  /** Makes the server close each connection without a response. */
   dropConnections(): void {
     this.server.on('connection', (socket) => socket.destroy());
   }

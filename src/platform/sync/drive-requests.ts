@@ -15,7 +15,7 @@ export interface DriveOptions {
   baseUrl: string;
   authorize(isInteractive: boolean): Promise<string>;
   clearToken(token: string): Promise<void>;
-  /** The waits before each repeat of a request that met a rate limit or a server error. */
+  /** The delay before each retry of a request that failed with a rate limit or a server error. */
   retryDelaysMs?: readonly number[];
 }
 
@@ -47,7 +47,10 @@ function createResponseError({ method }: DriveRequest, response: DriveResponse):
   let code: CloudErrorCode = 'cloudUnavailable';
   if (response.status === 401 || reason === 'insufficientPermissions') code = 'accountMissing';
   if (reason === 'storageQuotaExceeded') code = 'cloudFull';
-  return new CodedError(code, `Drive answered ${method} with ${response.status} (${reason})`);
+  return new CodedError(
+    code,
+    `Drive responded to ${method} with status ${response.status} (${reason})`,
+  );
 }
 
 function throwAuthorizationError(cause: unknown): never {
@@ -56,7 +59,7 @@ function throwAuthorizationError(cause: unknown): never {
   throw new CodedError(code, `Authorization failed with ${nativeCode}`, { cause });
 }
 
-/** Sends authorised requests to Drive, renewing the token and repeating temporary failures. */
+/** Sends authorised requests to Drive, refreshing the token and retrying temporary failures. */
 export class DriveRequests {
   private token: string | null = null;
 
@@ -69,7 +72,7 @@ export class DriveRequests {
   }
 
   /** Returns the response body, or null for status 404. */
-  async send(request: DriveRequest): Promise<Uint8Array | null> {
+  async sendRequest(request: DriveRequest): Promise<Uint8Array | null> {
     let response = await this.sendWithToken(request);
     for (const delayMs of this.options.retryDelaysMs ?? RETRY_DELAYS_MS) {
       if (!isRetryable(response)) break;
@@ -108,7 +111,9 @@ export class DriveRequests {
       });
       return { status: response.status, body: new Uint8Array(await response.arrayBuffer()) };
     } catch (cause) {
-      throw new CodedError<CloudErrorCode>('offline', `Drive did not answer ${method}`, { cause });
+      throw new CodedError<CloudErrorCode>('offline', `The ${method} request got no response`, {
+        cause,
+      });
     } finally {
       clearTimeout(timeout);
     }

@@ -48,17 +48,17 @@ export class DriveStorage implements CloudStorage {
   }
 
   async listObjects(): Promise<string[]> {
-    // Play services answers from its cache, and the token is then that of the current account.
+    // Play services returns a cached token, which belongs to the current account.
     await this.requests.authorize(false);
     const files = await this.listFiles();
     this.fileIdsByName = new Map();
-    for (const file of files) this.rememberFile(file);
+    for (const file of files) this.cacheFileId(file);
     return [...this.fileIdsByName.keys()];
   }
 
   async readObject(name: string): Promise<Uint8Array | null> {
     for (const id of await this.findFileIds(name)) {
-      const bytes = await this.requests.send({
+      const bytes = await this.requests.sendRequest({
         method: 'GET',
         path: `${FILES_PATH}/${id}?alt=media`,
       });
@@ -74,17 +74,22 @@ export class DriveStorage implements CloudStorage {
       contentType: `multipart/related; boundary=${BOUNDARY}`,
       body: createUploadBody(name, bytes),
     });
-    this.rememberFile(file);
+    this.cacheFileId(file);
   }
 
   async deleteObject(name: string): Promise<void> {
     for (const id of await this.findFileIds(name)) {
-      await this.requests.send({ method: 'DELETE', path: `${FILES_PATH}/${id}` });
+      await this.requests.sendRequest({ method: 'DELETE', path: `${FILES_PATH}/${id}` });
     }
     this.fileIdsByName.delete(name);
   }
 
-  private rememberFile({ id, name }: DriveFile): void {
+  /** `writeObject` resolves only when Drive has stored the object. */
+  async hasPendingUploads(): Promise<boolean> {
+    return false;
+  }
+
+  private cacheFileId({ id, name }: DriveFile): void {
     this.fileIdsByName.set(name, [...(this.fileIdsByName.get(name) ?? []), id]);
   }
 
@@ -111,16 +116,16 @@ export class DriveStorage implements CloudStorage {
     }
   }
 
-  /** An unexpected answer must not pass for an empty listing or a stored object. */
+  /** An unexpected response must not be read as an empty listing or a stored object. */
   private async requestJson<Value>(
     schema: z.ZodType<Value>,
     request: DriveRequest,
   ): Promise<Value> {
-    const body = await this.requests.send(request);
+    const body = await this.requests.sendRequest(request);
     try {
       return schema.parse(JSON.parse(new TextDecoder().decode(body ?? new Uint8Array())));
     } catch (cause) {
-      const message = `Drive answered ${request.method} with an unexpected body`;
+      const message = `Drive responded to ${request.method} with an unexpected body`;
       throw new CodedError<CloudErrorCode>('cloudUnavailable', message, { cause });
     }
   }

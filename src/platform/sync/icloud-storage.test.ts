@@ -1,5 +1,6 @@
 import { CodedError } from '@/services/coded-error';
 
+import { getUploadStates } from '../../../modules/icloud-uploads';
 import { MemoryFileStore } from '../../../test/fakes/memory-file-store';
 import { ICloudStorage } from './icloud-storage';
 
@@ -8,6 +9,7 @@ const LIBRARY_PATH = '/var/My Library/';
 
 let mockClient;
 
+jest.mock('../../../modules/icloud-uploads');
 jest.mock('react-native-cloud-storage', () => ({
   ...jest.requireActual('react-native-cloud-storage'),
   CloudStorage: jest.fn(() => mockClient),
@@ -36,14 +38,28 @@ function createStorage() {
   return { storage: new ICloudStorage(fileStore), container, fileStore };
 }
 
+function mockUploadStates(statesByName) {
+  jest
+    .mocked(getUploadStates)
+    .mockImplementation(async (names) => names.map((name) => statesByName[name]));
+}
+
 describe('ICloudStorage', () => {
-  it('reads what it wrote and leaves no transfer file', async () => {
-    const { storage, fileStore } = createStorage();
+  it('reads what it wrote', async () => {
+    const { storage } = createStorage();
 
     await storage.writeObject('object', BYTES);
 
     expect(await storage.readObject('object')).toEqual(BYTES);
-    expect(fileStore.files.size).toBe(0);
+  });
+
+  it('leaves no transfer file', async () => {
+    const { storage, fileStore } = createStorage();
+
+    await storage.writeObject('object', BYTES);
+    await storage.readObject('object');
+
+    expect([...fileStore.files.keys()]).toEqual(['icloud-pending-uploads/object']);
   });
 
   it('lists an object that is not downloaded under its own name', async () => {
@@ -56,6 +72,17 @@ describe('ICloudStorage', () => {
   it('starts the download of an object that has not arrived', async () => {
     const { storage, container } = createStorage();
     container.set('.remote.icloud', BYTES);
+
+    expect(await storage.readObject('remote')).toBeNull();
+    expect(mockClient.triggerSync).toHaveBeenCalledWith('remote');
+  });
+
+  it('starts the download of an object that exists without its data', async () => {
+    const { storage, container } = createStorage();
+    container.set('remote', BYTES);
+    mockClient.downloadFile = jest
+      .fn()
+      .mockRejectedValue(new CodedError('ERR_WRITE_ERROR', 'copyItem failed'));
 
     expect(await storage.readObject('remote')).toBeNull();
     expect(mockClient.triggerSync).toHaveBeenCalledWith('remote');
@@ -85,5 +112,49 @@ describe('ICloudStorage', () => {
     mockClient.readdir.mockRejectedValue(new CodedError(nativeCode, 'Native failure'));
 
     await expect(storage.listObjects()).rejects.toMatchObject({ code });
+  });
+});
+
+describe('ICloudStorage.hasPendingUploads', () => {
+  it.each([
+    ['pending', true],
+    ['uploaded', false],
+    ['absent', false],
+  ])('for an object that is %s, returns %s', async (state, expectedResult) => {
+    const { storage } = createStorage();
+    await storage.writeObject('object', BYTES);
+    mockUploadStates({ object: state });
+
+    expect(await storage.hasPendingUploads()).toBe(expectedResult);
+  });
+
+  it('includes an object that an earlier launch wrote', async () => {
+    const { storage, fileStore } = createStorage();
+    await storage.writeObject('object', BYTES);
+    await fileStore.deleteDirectory('temporary');
+    mockUploadStates({ object: 'pending' });
+
+    expect(await new ICloudStorage(fileStore).hasPendingUploads()).toBe(true);
+  });
+
+  it('queries only the objects that are still unconfirmed', async () => {
+    const { storage } = createStorage();
+    const statesByName = { first: 'uploaded', second: 'pending', third: 'absent' };
+    for (const name of Object.keys(statesByName)) await storage.writeObject(name, BYTES);
+    mockUploadStates(statesByName);
+
+    await storage.hasPendingUploads();
+    await storage.hasPendingUploads();
+
+    expect(getUploadStates).toHaveBeenLastCalledWith(['second']);
+  });
+
+  it('rejects with cloudFull for as long as an object exceeds the quota', async () => {
+    const { storage } = createStorage();
+    await storage.writeObject('object', BYTES);
+    mockUploadStates({ object: 'overQuota' });
+
+    await expect(storage.hasPendingUploads()).rejects.toMatchObject({ code: 'cloudFull' });
+    await expect(storage.hasPendingUploads()).rejects.toMatchObject({ code: 'cloudFull' });
   });
 });
