@@ -85,6 +85,17 @@ it('clears the inbox only on acknowledgement', async () => {
   expect(clearSharedPayloads).toHaveBeenCalledTimes(1);
 });
 
+it('clears the inbox when iOS returns the keys of a payload in another order', async () => {
+  const { shareType, value, mimeType } = LINK;
+  mockRawPayloads.mockReturnValue([{ shareType, value, mimeType }]);
+  const share = await deviceShareInbox.readShare();
+  mockRawPayloads.mockReturnValue([{ mimeType, value, shareType }]);
+
+  share!.acknowledge();
+
+  expect(clearSharedPayloads).toHaveBeenCalledTimes(1);
+});
+
 it('keeps a newer share when an older one is acknowledged', async () => {
   mockRawPayloads.mockReturnValue([LINK]);
   const share = await deviceShareInbox.readShare();

@@ -15,6 +15,11 @@ function isText({ shareType }: SharePayload): boolean {
   return shareType === 'text' || shareType === 'url';
 }
 
+/** Uses only the values, because iOS orders the keys of a payload differently on each call. */
+function createShareKey(payloads: readonly SharePayload[]): string {
+  return JSON.stringify(payloads.map(({ value }) => value));
+}
+
 /** Only iOS mixes links with files, and its raw file payloads are readable file URIs. */
 function readRawContent(payloads: readonly SharePayload[]): ShareContent {
   return {
@@ -43,7 +48,7 @@ export const deviceShareInbox: ShareInbox = {
     if (payloads.length === 0) return null;
 
     function acknowledge(): void {
-      if (JSON.stringify(getSharedPayloads()) === JSON.stringify(payloads)) clearSharedPayloads();
+      if (createShareKey(getSharedPayloads()) === createShareKey(payloads)) clearSharedPayloads();
     }
 
     // Resolving a link would request it from the network.
