@@ -8,6 +8,6 @@ export interface RecognizedLine {
 }
 
 export interface TextRecognizer {
-  /** Reads an upright image in the `FileStore`. Lines come in any order, and none is valid. */
+  /** Reads an upright image in the `FileStore`. Lines are unordered, and there may be none. */
   recognise(imagePath: string): Promise<RecognizedLine[]>;
 }

@@ -54,7 +54,7 @@ function runSession(
     }
 
     function stopSession(): void {
-      // On iOS a `stop` can overtake `start` and leave the microphone on, so it waits.
+      // On iOS `stop` can run before `start` and leave the microphone on, so it is deferred.
       if (!hasStarted) return;
       endReason ??= 'stopped';
       // Android's `stop` may never end the session, and timers do not fire in the background.

@@ -47,15 +47,15 @@ async function moveIntoStore(source: File, path: string): Promise<void> {
   await commitFile(source.uri, destination.uri);
 }
 
-/** Fills a staging file and renames it, so that `path` never holds a partial file. */
+/** Writes a staging file and renames it, so that `path` never holds a partial file. */
 async function replaceFile(
   path: string,
-  fill: (stagingFile: File) => Promise<void> | void,
+  writeContent: (stagingFile: File) => Promise<void> | void,
 ): Promise<void> {
   const stagingFile = new File(getStagingDirectory(), randomUUID());
   createParentDirectory(stagingFile);
   try {
-    await fill(stagingFile);
+    await writeContent(stagingFile);
     await moveIntoStore(stagingFile, path);
   } finally {
     deleteIfExists(stagingFile);
