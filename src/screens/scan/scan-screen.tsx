@@ -4,10 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/molecules/empty-state';
-import { LoadError } from '@/components/molecules/load-error';
-import { LoadingState } from '@/components/molecules/loading-state';
 import { Screen } from '@/components/molecules/screen';
-import { ScreenHeader } from '@/components/molecules/screen-header';
+import { ScreenPlaceholder } from '@/components/organisms/screen-placeholder';
 import { ThemeProvider } from '@/components/organisms/theme-provider';
 import type { StackRoutes } from '@/navigation/routes';
 import { useGetDraftQuery } from '@/store/drafts-api';
@@ -21,29 +19,26 @@ export function ScanScreen({ route, navigation }: ScanScreenProps): ReactElement
   const isFocused = useIsFocused();
   const { data: draft, isError, refetch } = useGetDraftQuery(route.params.draftId);
 
-  function renderPlaceholder(): ReactElement {
-    if (isError) return <LoadError onRetry={refetch} />;
-    if (draft === undefined) return <LoadingState />;
-    return (
-      <EmptyState
-        icon="scan"
-        source="scan"
-        title={t('scan.missingTitle')}
-        message={t('scan.missingMessage')}
-      />
-    );
-  }
-
   return (
     <ThemeProvider appearance="dark" setsStatusBar={isFocused}>
       <Screen>
         {draft ? (
           <ScanContent draft={draft} />
         ) : (
-          <>
-            <ScreenHeader backIcon="close" onBack={navigation.goBack} />
-            {renderPlaceholder()}
-          </>
+          <ScreenPlaceholder
+            backIcon="close"
+            onBack={navigation.goBack}
+            isMissing={draft === null}
+            isError={isError}
+            onRetry={refetch}
+          >
+            <EmptyState
+              icon="scan"
+              source="scan"
+              title={t('scan.missingTitle')}
+              message={t('scan.missingMessage')}
+            />
+          </ScreenPlaceholder>
         )}
       </Screen>
     </ThemeProvider>
