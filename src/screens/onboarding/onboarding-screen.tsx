@@ -8,7 +8,7 @@ import { Screen } from '@/components/molecules/screen';
 import { ScreenBody } from '@/components/molecules/screen-body';
 import { useAndroidBack } from '@/hooks/use-android-back';
 import { useDoubleTapGuard } from '@/hooks/use-double-tap-guard';
-import { EMPTY_WORK_PROFILE } from '@/lib/profile/work-profile';
+import type { WorkProfile } from '@/lib/profile/work-profile';
 import { AIStatusDetails } from '@/screens/ai-status/ai-status-details';
 import { useAppDispatch } from '@/store/hooks';
 import { settingsChanged } from '@/store/settings-slice';
@@ -22,7 +22,7 @@ export function OnboardingScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const guardPress = useDoubleTapGuard();
   const [step, setStep] = useState<Step>(1);
-  const [profile, setProfile] = useState(EMPTY_WORK_PROFILE);
+  const [editedProfile, setEditedProfile] = useState<WorkProfile | null>(null);
   const goBack = (): void => setStep(step === 3 ? 2 : 1);
   const finishOnboarding = (): void => void dispatch(settingsChanged({ onboarded: true }));
   useAndroidBack(goBack, step > 1);
@@ -34,8 +34,8 @@ export function OnboardingScreen(): ReactElement {
         {step === 1 && <PrivacyPage onContinue={() => guardPress(() => setStep(2))} />}
         {step === 2 && (
           <ProfilePage
-            profile={profile}
-            onChange={setProfile}
+            editedProfile={editedProfile}
+            onChange={setEditedProfile}
             onContinue={() => guardPress(() => setStep(3))}
           />
         )}

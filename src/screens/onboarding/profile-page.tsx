@@ -7,28 +7,34 @@ import { ScreenBody } from '@/components/molecules/screen-body';
 import { SPACING } from '@/constants/theme';
 import { useAction } from '@/hooks/use-action';
 import { areProfilesEqual, findOverlongFields } from '@/lib/profile/profile-limits';
-import type { WorkProfile } from '@/lib/profile/work-profile';
+import { EMPTY_WORK_PROFILE, type WorkProfile } from '@/lib/profile/work-profile';
 import { WorkProfileFields } from '@/screens/work-profile/work-profile-fields';
 import { useGetWorkProfileQuery, useSaveWorkProfileMutation } from '@/store/profile-api';
 
 import { PageHeading } from './page-heading';
 
 interface ProfilePageProps {
-  profile: WorkProfile;
+  /** Null until the user types. */
+  editedProfile: WorkProfile | null;
   onChange(profile: WorkProfile): void;
   onContinue(): void;
 }
 
-export function ProfilePage({ profile, onChange, onContinue }: ProfilePageProps): ReactElement {
+export function ProfilePage({
+  editedProfile,
+  onChange,
+  onContinue,
+}: ProfilePageProps): ReactElement {
   const { t } = useTranslation();
   const runAction = useAction();
-  const { data: storedProfile } = useGetWorkProfileQuery();
+  // A first run that was killed after this page has stored a profile.
+  const { data: storedProfile = EMPTY_WORK_PROFILE } = useGetWorkProfileQuery();
   const [saveWorkProfile] = useSaveWorkProfileMutation();
+  const profile = editedProfile ?? storedProfile;
 
   async function saveAndContinue(): Promise<void> {
     // Saving an untouched form would replace the profile of the user's other devices at first sync.
-    const isUnchanged = storedProfile && areProfilesEqual(profile, storedProfile);
-    if (!isUnchanged) await saveWorkProfile(profile).unwrap();
+    if (!areProfilesEqual(profile, storedProfile)) await saveWorkProfile(profile).unwrap();
     onContinue();
   }
 
