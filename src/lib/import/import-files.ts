@@ -4,7 +4,7 @@ import { MAX_PAGE_COUNT, MAX_PAGE_SIDE_PIXELS } from '@/lib/limits';
 import { runWithReservedFiles, TEMPORARY_DIRECTORY } from '@/lib/media/media-files';
 import { addPage, type ScanContext } from '@/lib/scan/edit-pages';
 import { assertPageCapacity } from '@/lib/scan/page-rows';
-import type { TaskOptions } from '@/lib/scan/recognise-pages';
+import type { PageTaskOptions } from '@/lib/scan/page-task';
 import { CodedError, getErrorCode } from '@/services/coded-error';
 import type { ExternalFile } from '@/services/import-picker';
 
@@ -35,7 +35,7 @@ export interface ImportResult {
 }
 
 /** Runs `task` on a copy of `file` in the `FileStore`, which is deleted afterwards. */
-export function runWithTemporaryCopy<Result>(
+function runWithTemporaryCopy<Result>(
   library: Library,
   file: ExternalFile,
   extension: string,
@@ -53,7 +53,7 @@ function importPdf(
   context: ScanContext,
   draftId: string,
   file: ExternalFile,
-  { signal, onProgress }: TaskOptions<ImportProgress>,
+  { signal, onProgress }: PageTaskOptions<ImportProgress>,
 ): Promise<ImportFailure[]> {
   const { library, services } = context;
   return runWithTemporaryCopy(library, file, 'pdf', async (path) => {
@@ -95,7 +95,7 @@ export async function importFiles(
   context: ScanContext,
   draftId: string,
   files: readonly ExternalFile[],
-  options: TaskOptions<ImportProgress>,
+  options: PageTaskOptions<ImportProgress>,
 ): Promise<ImportResult> {
   const noteDraftIds: string[] = [];
   const failures: ImportFailure[] = [];

@@ -1,11 +1,7 @@
-import { createDraft, discardDraft, updateDraftFields } from '@/lib/drafts/edit-drafts';
+import { createDraft, discardDraft } from '@/lib/drafts/edit-drafts';
 import type { ScanContext } from '@/lib/scan/edit-pages';
 import { listPageIds } from '@/lib/scan/page-rows';
-import {
-  recognisePendingPages,
-  type RecognitionProgress,
-  type TaskOptions,
-} from '@/lib/scan/recognise-pages';
+import type { PageTaskOptions } from '@/lib/scan/page-task';
 import { getErrorCode } from '@/services/coded-error';
 import type { IncomingShare } from '@/services/share-inbox';
 
@@ -13,11 +9,8 @@ import { importFiles, type ImportFailure, type ImportProgress } from './import-f
 import { normaliseImportedText } from './imported-text';
 
 export interface ShareResult {
-  /** The new drafts. The one with pages, if there is one, comes first. */
   draftIds: string[];
   failures: ImportFailure[];
-  /** False after an abort, which leaves the pages pending. */
-  isComplete: boolean;
 }
 
 function joinSharedTexts(texts: readonly string[]): { body: string; failures: ImportFailure[] } {
@@ -32,35 +25,33 @@ function joinSharedTexts(texts: readonly string[]): { body: string; failures: Im
 async function createShareDrafts(
   context: ScanContext,
   share: IncomingShare,
-  options: TaskOptions<ImportProgress>,
-): Promise<Omit<ShareResult, 'isComplete'>> {
+  options: PageTaskOptions<ImportProgress>,
+): Promise<ShareResult> {
   const { library } = context;
-  const scanDraftId = await createDraft(library, 'scan');
-  const imported = await importFiles(context, scanDraftId, share.files, options);
   const { body, failures: textFailures } = joinSharedTexts(share.texts);
+  // The text is stored before the files, which can take minutes.
+  const scanDraftId = await createDraft(library, 'scan', { body });
+  const imported = await importFiles(context, scanDraftId, share.files, options);
   const draftIds = [...imported.noteDraftIds];
 
   if ((await listPageIds(library.database, scanDraftId)).length > 0) {
-    await updateDraftFields(library, scanDraftId, { body });
-    draftIds.unshift(scanDraftId);
+    draftIds.push(scanDraftId);
   } else {
+    if (body !== '') draftIds.push(await createDraft(library, 'manual', { body }));
     await discardDraft(library, scanDraftId);
-    if (body !== '') draftIds.unshift(await createDraft(library, 'manual', { body }));
   }
   return { draftIds, failures: [...textFailures, ...imported.failures] };
 }
 
-/** Turns a share into drafts and reads their pages. Text that came with pages leads their body. */
-export async function importShare(
+/**
+ * Stores `share` as drafts whose pages are pending, and removes it from the inbox. Text that came
+ * with pages leads their body.
+ */
+export function importShare(
   context: ScanContext,
   share: IncomingShare,
-  options: TaskOptions<ImportProgress | RecognitionProgress>,
+  options: PageTaskOptions<ImportProgress>,
 ): Promise<ShareResult> {
   // A share that fails is acknowledged too, or it would fail again at every launch.
-  const result = await createShareDrafts(context, share, options).finally(share.acknowledge);
-  const [firstDraftId] = result.draftIds;
-  const isComplete =
-    firstDraftId === undefined ||
-    (await recognisePendingPages(context.library, firstDraftId, options));
-  return { ...result, isComplete };
+  return createShareDrafts(context, share, options).finally(share.acknowledge);
 }

@@ -1,71 +1,60 @@
-import type { Library } from '@/lib/library';
+import { discardDraft } from '@/lib/drafts/edit-drafts';
 import type { ScanContext } from '@/lib/scan/edit-pages';
-import type { RecognitionProgress, TaskOptions } from '@/lib/scan/recognise-pages';
-import type { ExternalFile } from '@/services/import-picker';
+import type { PageTaskOptions } from '@/lib/scan/page-task';
+import { recognisePendingPages, type RecognitionProgress } from '@/lib/scan/recognise-pages';
 import type { IncomingShare } from '@/services/share-inbox';
 
-import { runWithTemporaryCopy, type ImportProgress } from './import-files';
+import { areDraftsEqual } from './compare-drafts';
+import type { ImportFailure, ImportProgress } from './import-files';
 import { importShare, type ShareResult } from './import-share';
 
 export interface QueueResult extends ShareResult {
-  /** The number of texts and files in all the shares. */
-  inputCount: number;
-}
-
-/** Returns null for a file that cannot be read, which its import then reports. */
-function readFileSize(library: Library, file: ExternalFile): Promise<number | null> {
-  return runWithTemporaryCopy(library, file, 'bin', (path) =>
-    library.fileStore.getSize(path),
-  ).catch(() => null);
-}
-
-/** Each delivery of a file has a new URI, so its name and size identify it. */
-async function createShareKey(library: Library, { texts, files }: IncomingShare): Promise<string> {
-  const fileKeys: unknown[] = [];
-  for (const file of files) fileKeys.push([file.name, await readFileSize(library, file)]);
-  return JSON.stringify([texts, fileKeys]);
+  /** False after an abort, which leaves pages pending. */
+  isComplete: boolean;
 }
 
 /**
- * Holds shares in memory until they can be imported. The inbox holds only the latest, so one that
- * waits for an unlock would be replaced by the next.
+ * The outcome of the shares that the user has not seen yet, such as those that arrived while the
+ * app was locked. Their content is in drafts from the start, so a kill loses none of it.
  */
 export class ShareQueue {
   private readonly context: ScanContext;
-  private shares: IncomingShare[] = [];
+  private readonly draftIds: string[] = [];
+  private readonly failures: ImportFailure[] = [];
 
   constructor(context: ScanContext) {
     this.context = context;
   }
 
   get isEmpty(): boolean {
-    return this.shares.length === 0;
+    return this.draftIds.length === 0 && this.failures.length === 0;
   }
 
-  /** Drops an earlier delivery of the same content. */
-  async addShare(share: IncomingShare): Promise<void> {
-    const { library } = this.context;
-    const key = this.isEmpty ? null : await createShareKey(library, share);
-    const otherShares: IncomingShare[] = [];
-    for (const queuedShare of this.shares) {
-      if ((await createShareKey(library, queuedShare)) !== key) otherShares.push(queuedShare);
+  /** Stores `share` as drafts, and discards any that repeats a draft in the queue. */
+  async addShare(share: IncomingShare, options: PageTaskOptions<ImportProgress>): Promise<void> {
+    const { draftIds, failures } = await importShare(this.context, share, options);
+    this.failures.push(...failures);
+    for (const draftId of draftIds) {
+      if (await this.hasEqualDraft(draftId)) await discardDraft(this.context.library, draftId);
+      else this.draftIds.push(draftId);
     }
-    // The inbox's current share must be last: acknowledging it deletes the files of all of them.
-    this.shares = [...otherShares, share];
   }
 
-  /** Imports the shares in order of arrival, and empties the queue. */
-  async importShares(
-    options: TaskOptions<ImportProgress | RecognitionProgress>,
-  ): Promise<QueueResult> {
-    const total: QueueResult = { draftIds: [], failures: [], isComplete: true, inputCount: 0 };
-    for (const share of this.shares.splice(0)) {
-      const { draftIds, failures, isComplete } = await importShare(this.context, share, options);
-      total.draftIds.push(...draftIds);
-      total.failures.push(...failures);
-      total.isComplete &&= isComplete;
-      total.inputCount += share.texts.length + share.files.length;
+  /** Empties the queue and recognises the pages of its drafts. */
+  async drainShares(options: PageTaskOptions<RecognitionProgress>): Promise<QueueResult> {
+    const draftIds = this.draftIds.splice(0);
+    const failures = this.failures.splice(0);
+    let isComplete = true;
+    for (const draftId of draftIds) {
+      isComplete &&= await recognisePendingPages(this.context.library, draftId, options);
     }
-    return total;
+    return { draftIds, failures, isComplete };
+  }
+
+  private async hasEqualDraft(draftId: string): Promise<boolean> {
+    for (const queuedId of this.draftIds) {
+      if (await areDraftsEqual(this.context.library, queuedId, draftId)) return true;
+    }
+    return false;
   }
 }

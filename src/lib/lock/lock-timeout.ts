@@ -1,4 +1,4 @@
-export const LOCK_TIMEOUT_MS = 60_000;
+const LOCK_TIMEOUT_MS = 60_000;
 
 /** A negative interval counts as expired: the clock was set back, so the real one is unknown. */
 export function hasLockTimeoutExpired(backgroundedAt: number, now: number): boolean {

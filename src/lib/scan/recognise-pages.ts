@@ -2,6 +2,7 @@ import type { DraftPage } from '@/lib/drafts/draft';
 import { readDraft, writeDraftFields } from '@/lib/drafts/draft-rows';
 import type { Library } from '@/lib/library';
 
+import type { PageTaskOptions } from './page-task';
 import { composePageText } from './reading-order/page-text';
 
 export interface RecognitionProgress {
@@ -12,11 +13,6 @@ export interface RecognitionProgress {
   imagePath: string;
   /** The pages so far that failed or hold no text. */
   unreadPageNumbers: number[];
-}
-
-export interface TaskOptions<Progress> {
-  signal: AbortSignal;
-  onProgress(progress: Progress): void;
 }
 
 /** Returns null when the engine fails, so that one page does not cost the others. */
@@ -60,7 +56,7 @@ function completePendingPages(
 export async function recognisePendingPages(
   library: Library,
   draftId: string,
-  { signal, onProgress }: TaskOptions<RecognitionProgress>,
+  { signal, onProgress }: PageTaskOptions<RecognitionProgress>,
 ): Promise<boolean> {
   const pages = (await readDraft(library.database, draftId))?.pages ?? [];
   const failedPageIds: string[] = [];

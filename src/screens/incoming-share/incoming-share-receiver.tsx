@@ -8,16 +8,17 @@ import { Button } from '@/components/atoms/button';
 import { BottomSheet } from '@/components/organisms/bottom-sheet';
 import { useDependencies } from '@/hooks/use-dependencies';
 import { useOverlays } from '@/hooks/use-overlays';
-import { ShareQueue } from '@/lib/import/share-queue';
+import { ShareQueue, type QueueResult } from '@/lib/import/share-queue';
 import { TaskStatus } from '@/screens/scan/task-status';
 import { useImportFailureSheet } from '@/screens/scan/use-import-failure-sheet';
 import { usePageTask } from '@/screens/scan/use-page-task';
 import { getErrorCode } from '@/services/coded-error';
 import { useAppSelector } from '@/store/hooks';
-import { selectIsActiveAndUnlocked } from '@/store/lock/lock-slice';
+import { selectLifecycleState } from '@/store/lifecycle-slice';
+import { selectIsActiveAndUnlocked, selectIsLocked } from '@/store/lock/lock-slice';
 import type { RootState } from '@/store/root-reducer';
 
-/** Turns what another app shares into a draft once the app is unlocked, and opens it in the editor. */
+/** Stores what another app shares as a draft at once, and opens it when the app is unlocked. */
 export function IncomingShareReceiver(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -26,34 +27,40 @@ export function IncomingShareReceiver(): ReactElement {
   const showFailures = useImportFailureSheet();
   const task = usePageTask();
   const store = useStore<RootState>();
-  const canImport = useAppSelector(selectIsActiveAndUnlocked);
+  const lifecycleState = useAppSelector(selectLifecycleState);
+  const isLocked = useAppSelector(selectIsLocked);
   const isCleanupComplete = useAppSelector((state) => state.lifecycle.isStartupCleanupComplete);
   const [queue] = useState(() => new ShareQueue(dependencies));
   // One share raises several events, and the later ones must find the inbox empty.
   const [inboxMutex] = useState(() => new Mutex());
   const { shareInbox } = dependencies.services;
 
-  async function receiveShare(): Promise<void> {
-    const share = await shareInbox.readShare();
-    if (share) await queue.addShare(share);
-    // The app may have locked while the share was read.
-    if (queue.isEmpty || !selectIsActiveAndUnlocked(store.getState())) return;
-    const { draftIds, failures, isComplete, inputCount } = await task.run((options) =>
-      queue.importShares(options),
-    );
-
+  function presentResult({ draftIds, failures, isComplete }: QueueResult): void {
     if (isComplete && draftIds.length === 1) {
       navigation.dispatch(StackActions.push('Editor', { draftId: draftIds[0] }));
     } else if (draftIds.length > 0) {
       showToast(t('import.draftsAdded', { count: draftIds.length }));
     }
-    void showFailures(failures, inputCount);
+    void showFailures(failures, { isPartial: draftIds.length > 0 });
+  }
+
+  async function receiveShare(): Promise<void> {
+    const share = await shareInbox.readShare();
+    if (!share && queue.isEmpty) return;
+    await task.runTask(async (options) => {
+      if (share) await queue.addShare(share, options);
+      // The lock may have changed while the share was stored.
+      if (!selectIsActiveAndUnlocked(store.getState())) return;
+      presentResult(await queue.drainShares(options));
+    });
   }
 
   const checkInbox = useEffectEvent(() => {
     inboxMutex
       .runExclusive(receiveShare)
-      .catch((error: unknown) => showFailures([{ fileName: null, code: getErrorCode(error) }], 1));
+      .catch((error: unknown) =>
+        showFailures([{ fileName: null, code: getErrorCode(error) }], { isPartial: false }),
+      );
   });
 
   useEffect(() => {
@@ -61,12 +68,12 @@ export function IncomingShareReceiver(): ReactElement {
     if (!isCleanupComplete) return;
     checkInbox();
     return shareInbox.subscribe(() => checkInbox());
-  }, [isCleanupComplete, canImport, shareInbox]);
+  }, [isCleanupComplete, lifecycleState, isLocked, shareInbox]);
 
   return (
-    <BottomSheet isOpen={task.progress !== null && !task.isCancelling} onDismiss={task.cancel}>
+    <BottomSheet isOpen={task.progress !== null && !task.isCancelling} onDismiss={task.cancelTask}>
       {task.progress && <TaskStatus progress={task.progress} />}
-      <Button label={t('common.cancel')} variant="secondary" onPress={task.cancel} />
+      <Button label={t('common.cancel')} variant="secondary" onPress={task.cancelTask} />
     </BottomSheet>
   );
 }

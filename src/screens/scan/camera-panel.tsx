@@ -62,7 +62,7 @@ export function CameraPanel({
         {(state === 'denied' || state === 'unavailable') && (
           <ScrollView contentContainerStyle={styles.problem}>
             <CameraProblem problem={state}>
-              <CameraProblemAction problem={state} isCompact onRetry={cameraStatus.retry} />
+              <CameraProblemAction problem={state} isCompact onRetry={cameraStatus.retryCamera} />
             </CameraProblem>
           </ScrollView>
         )}

@@ -47,15 +47,15 @@ export function CaptureView({
   const removePage = useRemovePage(draft);
   const shutter = useShutter((photoUri) => addPage({ draftId: draft.id, photoUri }).unwrap());
   const { state } = cameraStatus;
-  const count = draft.pages.length;
-  const isFull = count >= MAX_PAGE_COUNT;
-  const pageCountText = t('common.pageCount', { count });
-  useAnnouncement(count > 0 ? pageCountText : null);
+  const pageCount = draft.pages.length;
+  const isFull = pageCount >= MAX_PAGE_COUNT;
+  const pageCountText = t('common.pageCount', { count: pageCount });
+  useAnnouncement(pageCount > 0 ? pageCountText : null);
 
-  if (count === 0 && (state === 'denied' || state === 'unavailable')) {
+  if (pageCount === 0 && (state === 'denied' || state === 'unavailable')) {
     const footer = (
       <>
-        <CameraProblemAction problem={state} onRetry={cameraStatus.retry} />
+        <CameraProblemAction problem={state} onRetry={cameraStatus.retryCamera} />
         <Button
           label={t('import.fromPhotos')}
           icon="image"
@@ -85,7 +85,7 @@ export function CaptureView({
       <CameraPanel
         title={
           state === 'available' && !isFull
-            ? t('scan.pageNumber', { number: count + 1 })
+            ? t('scan.pageNumber', { number: pageCount + 1 })
             : pageCountText
         }
         backIcon="close"
@@ -104,7 +104,7 @@ export function CaptureView({
           {t('scan.pageLimit', { limit: MAX_PAGE_COUNT })}
         </AppText>
       )}
-      {count > 0 ? (
+      {pageCount > 0 ? (
         <PageStrip pages={draft.pages} onSelectPage={onSelectPage} onRemovePage={removePage} />
       ) : (
         <View style={styles.hint}>
@@ -132,9 +132,9 @@ export function CaptureView({
         }
         trailing={
           <Button
-            label={count > 0 ? t('scan.done', { count }) : t('common.done')}
+            label={pageCount > 0 ? t('scan.done', { count: pageCount }) : t('common.done')}
             isCompact
-            isDisabled={count === 0 || shutter.isCapturing}
+            isDisabled={pageCount === 0 || shutter.isCapturing}
             onPress={onDone}
             style={styles.doneButton}
           />

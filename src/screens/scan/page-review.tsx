@@ -9,6 +9,7 @@ import { Touchable } from '@/components/atoms/touchable';
 import { PageImage } from '@/components/molecules/page-image';
 import { GUTTER, RADII, SPACING } from '@/constants/theme';
 import { useAction } from '@/hooks/use-action';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useDependencies } from '@/hooks/use-dependencies';
 import { useTheme } from '@/hooks/use-theme';
 import type { Draft, DraftPage } from '@/lib/drafts/draft';
@@ -67,8 +68,10 @@ export function PageReview({
   const [rotatePage, rotation] = useRotatePageMutation();
   const [movePage] = useMovePageMutation();
   const pageKey = { draftId: draft.id, pageId: page.id };
-  const index = draft.pages.indexOf(page);
-  const count = draft.pages.length;
+  const pageIndex = draft.pages.indexOf(page);
+  const pageCount = draft.pages.length;
+  const title = t('scan.pagePosition', { number: pageIndex + 1, count: pageCount });
+  useAnnouncement(title);
 
   function moveToIndex(targetIndex: number): void {
     void runAction(() => movePage({ ...pageKey, targetIndex }).unwrap());
@@ -76,11 +79,7 @@ export function PageReview({
 
   return (
     <>
-      <ScanHeader
-        title={t('scan.pagePosition', { number: index + 1, count })}
-        backIcon="back"
-        onBack={onClose}
-      />
+      <ScanHeader title={title} backIcon="back" onBack={onClose} />
       <View style={[styles.frame, { backgroundColor: colors.surfaceRecessed }]}>
         <PageImage uri={fileStore.getUri(page.imagePath)} variant="full" style={styles.image} />
       </View>
@@ -101,14 +100,14 @@ export function PageReview({
         <ToolButton
           icon="arrowLeft"
           label={t('scan.review.moveEarlier')}
-          isDisabled={index === 0}
-          onPress={() => moveToIndex(index - 1)}
+          isDisabled={pageIndex === 0}
+          onPress={() => moveToIndex(pageIndex - 1)}
         />
         <ToolButton
           icon="arrowRight"
           label={t('scan.review.moveLater')}
-          isDisabled={index === count - 1}
-          onPress={() => moveToIndex(index + 1)}
+          isDisabled={pageIndex === pageCount - 1}
+          onPress={() => moveToIndex(pageIndex + 1)}
         />
         <ToolButton
           icon="delete"

@@ -16,7 +16,8 @@ interface RetakeViewProps {
   page: DraftPage;
   cameraStatus: CameraStatus;
   onSelectPage(pageId: string): void;
-  onClose(): void;
+  onStored(): void;
+  onCancel(): void;
 }
 
 /** The page keeps its photo until the new one is stored. */
@@ -25,13 +26,14 @@ export function RetakeView({
   page,
   cameraStatus,
   onSelectPage,
-  onClose,
+  onStored,
+  onCancel,
 }: RetakeViewProps): ReactElement {
   const { t } = useTranslation();
   const [retakePage] = useRetakePageMutation();
   const shutter = useShutter(async (photoUri) => {
     await retakePage({ draftId: draft.id, pageId: page.id, photoUri }).unwrap();
-    onClose();
+    onStored();
   });
 
   return (
@@ -39,7 +41,7 @@ export function RetakeView({
       <CameraPanel
         title={t('scan.retakeTitle', { number: draft.pages.indexOf(page) + 1 })}
         backIcon="back"
-        onBack={onClose}
+        onBack={onCancel}
         cameraStatus={cameraStatus}
         shutter={shutter}
       />
@@ -52,7 +54,7 @@ export function RetakeView({
             label={t('common.cancel')}
             background="surface"
             isDisabled={shutter.isCapturing}
-            onPress={onClose}
+            onPress={onCancel}
           />
         }
       />

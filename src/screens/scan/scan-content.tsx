@@ -46,11 +46,11 @@ export function ScanContent({ draft }: { draft: Draft }): ReactElement {
   useLeaveDraft({
     draftId: draft.id,
     hasContent: selectedPage === undefined && hasUnsavedContent(draft),
-    prepareToLeave: async () => task.cancel(),
+    prepareToLeave: async () => task.cancelTask(),
   });
 
   async function finishScan(): Promise<void> {
-    const isComplete = await task.run((options) =>
+    const isComplete = await task.runTask((options) =>
       recognisePendingPages(library, draft.id, options),
     );
     // `replace` acts on the top screen, which may by now be the editor of an incoming share.
@@ -65,7 +65,7 @@ export function ScanContent({ draft }: { draft: Draft }): ReactElement {
         <TaskProgress
           progress={task.progress}
           isCancelling={task.isCancelling}
-          onCancel={() => guardPress(task.cancel)}
+          onCancel={() => guardPress(task.cancelTask)}
         />
       </>
     );
@@ -77,7 +77,8 @@ export function ScanContent({ draft }: { draft: Draft }): ReactElement {
         page={selectedPage}
         cameraStatus={cameraStatus}
         onSelectPage={reviewPage}
-        onClose={() => reviewPage(selectedPage.id)}
+        onStored={() => reviewPage(selectedPage.id)}
+        onCancel={() => guardPress(() => reviewPage(selectedPage.id))}
       />
     );
   }
@@ -88,7 +89,9 @@ export function ScanContent({ draft }: { draft: Draft }): ReactElement {
         page={selectedPage}
         canRetake={cameraStatus.state === 'available'}
         onSelectPage={reviewPage}
-        onRetake={() => setSelection({ pageId: selectedPage.id, isRetaking: true })}
+        onRetake={() =>
+          guardPress(() => setSelection({ pageId: selectedPage.id, isRetaking: true }))
+        }
         onClose={() => setSelection(null)}
       />
     );

@@ -6,13 +6,14 @@ import type { CameraPermission } from '@/services/camera';
 export interface CameraStatus {
   state: 'checking' | 'available' | 'denied' | 'unavailable';
   reportError(): void;
-  retry(): void;
+  retryCamera(): void;
 }
 
-/** Asks for the permission once, and reads it again when the user returns from Settings. */
+/** Asks for the permission at each attempt, and reads it again when the user returns from Settings. */
 export function useCameraStatus(): CameraStatus {
   const { appLifecycle, camera } = useDependencies().services;
   const [state, setState] = useState<CameraStatus['state']>('checking');
+  const [attemptIndex, setAttemptIndex] = useState(0);
 
   useEffect(() => {
     function applyPermission(permission: Promise<CameraPermission>): void {
@@ -27,7 +28,11 @@ export function useCameraStatus(): CameraStatus {
     return appLifecycle.subscribe((lifecycleState) => {
       if (lifecycleState === 'active') applyPermission(camera.getPermission());
     });
-  }, [appLifecycle, camera]);
+  }, [appLifecycle, camera, attemptIndex]);
 
-  return { state, reportError: () => setState('unavailable'), retry: () => setState('available') };
+  return {
+    state,
+    reportError: () => setState('unavailable'),
+    retryCamera: () => setAttemptIndex(attemptIndex + 1),
+  };
 }

@@ -30,7 +30,7 @@ export function useImportActions(draft: Draft, task: PageTask): ImportActions {
   const { importPicker } = dependencies.services;
 
   async function importPickedFiles(files: ExternalFile[]): Promise<void> {
-    const { noteDraftIds, failures } = await task.run((options) =>
+    const { noteDraftIds, failures } = await task.runTask((options) =>
       importFiles(dependencies, draft.id, files, options),
     );
     const [noteDraftId] = noteDraftIds;
@@ -41,7 +41,8 @@ export function useImportActions(draft: Draft, task: PageTask): ImportActions {
     } else if (noteDraftId) {
       showToast(t('import.notesAdded', { count: noteDraftIds.length }));
     }
-    await showFailures(failures, files.length);
+    const failedFileCount = failures.filter((failure) => failure.pageNumber === undefined).length;
+    await showFailures(failures, { isPartial: failedFileCount < files.length });
   }
 
   function importPhotos(): void {

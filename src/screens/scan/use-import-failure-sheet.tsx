@@ -25,7 +25,11 @@ const IMPORT_ERROR_CODES = [
   'tooManyPages',
 ] as const;
 
-type ShowFailures = (failures: readonly ImportFailure[], inputCount: number) => Promise<void>;
+/** `isPartial` is true when something else was imported. */
+type ShowFailures = (
+  failures: readonly ImportFailure[],
+  options: { isPartial: boolean },
+) => Promise<void>;
 
 /** Returns a function that names each file that failed, and why. It shows nothing when none did. */
 export function useImportFailureSheet(): ShowFailures {
@@ -43,12 +47,9 @@ export function useImportFailureSheet(): ShowFailures {
     });
   }
 
-  return async (failures, inputCount) => {
+  return async (failures, { isPartial }) => {
     if (failures.length === 0) return;
-    const failedInputCount = failures.filter((failure) => failure.pageNumber === undefined).length;
-    const title = t(
-      failedInputCount < inputCount ? 'import.partialFailureTitle' : 'import.failureTitle',
-    );
+    const title = t(isPartial ? 'import.partialFailureTitle' : 'import.failureTitle');
     const unlistedCount = failures.length - MAX_LISTED_FAILURES;
 
     await openSheet((close) => (

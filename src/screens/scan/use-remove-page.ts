@@ -15,9 +15,9 @@ export function useRemovePage(draft: Draft): (pageId: string) => void {
 
   return (pageId) => {
     void runAction(async () => {
-      const number = draft.pages.findIndex((page) => page.id === pageId) + 1;
+      const pageNumber = draft.pages.findIndex((page) => page.id === pageId) + 1;
       const isConfirmed = await confirm({
-        title: t('scan.removeTitle', { number }),
+        title: t('scan.removeTitle', { number: pageNumber }),
         message: t('scan.removeMessage'),
         confirmLabel: t('scan.review.remove'),
         isDestructive: true,
