@@ -8,6 +8,8 @@ import { Card } from '@/components/atoms/card';
 import { IconButton } from '@/components/atoms/icon-button';
 import { ProgressBar } from '@/components/atoms/progress-bar';
 import { SPACING } from '@/constants/theme';
+import { useAction } from '@/hooks/use-action';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useConfirm } from '@/hooks/use-confirm';
 import type { AudioClip } from '@/lib/items/item-content';
 import { useListMissingAudioQuery } from '@/store/recording-api';
@@ -31,6 +33,7 @@ export function TranscribeButton({
 }: TranscribeButtonProps): ReactElement | null {
   const { t } = useTranslation();
   const confirm = useConfirm();
+  const runAction = useAction();
   const { data: missingPaths = [] } = useListMissingAudioQuery(clips.map((clip) => clip.filePath));
   const [isReplacementConfirmed, setIsReplacementConfirmed] = useState(false);
 
@@ -50,6 +53,7 @@ export function TranscribeButton({
 
   const { progress, errorCode, startTranscription, cancelTranscription } =
     useMemoTranscription(confirmAndDeliver);
+  useAnnouncement(progress && t('transcribe.progress'));
 
   async function confirmAndStart(): Promise<void> {
     if (hasText && !(await confirmReplacement())) return;
@@ -94,7 +98,7 @@ export function TranscribeButton({
         variant="secondary"
         icon={hasText ? 'refresh' : 'document'}
         isCompact
-        onPress={confirmAndStart}
+        onPress={() => runAction(confirmAndStart)}
       />
     </View>
   );

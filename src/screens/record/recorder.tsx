@@ -47,7 +47,7 @@ export function Recorder({ draft }: { draft: Draft }): ReactElement {
   const runAction = useAction();
   const { showToast } = useOverlays();
   const [session, state] = useRecordingSession(draft);
-  const start = useRecordingStart(session);
+  const recordingStart = useRecordingStart(session);
   const { data: support } = useGetSpeechSupportQuery(undefined);
   const language = useLanguageName(support?.language ?? '');
 
@@ -65,6 +65,8 @@ export function Recorder({ draft }: { draft: Draft }): ReactElement {
       await session.finish();
       // The microphone may have delivered nothing yet.
       if (getRecordingPhase(session.getState()) === 'idle') return;
+      // `replace` acts on the top screen, which may by now be the editor of an incoming share.
+      if (!navigation.isFocused()) return;
       navigation.dispatch(StackActions.replace('Editor', { draftId: draft.id }));
     });
   }
@@ -81,7 +83,7 @@ export function Recorder({ draft }: { draft: Draft }): ReactElement {
   return (
     <>
       <ScreenHeader backIcon="close" onBack={navigation.goBack}>
-        {support && !start.deniedPermission && (
+        {support && !recordingStart.deniedPermission && (
           <View style={styles.badge}>
             <Badge
               icon="shield"
@@ -90,11 +92,11 @@ export function Recorder({ draft }: { draft: Draft }): ReactElement {
           </View>
         )}
       </ScreenHeader>
-      {start.deniedPermission ? (
+      {recordingStart.deniedPermission ? (
         <PermissionDenied
-          permission={start.deniedPermission}
-          onRecordAudioOnly={start.startWithoutTranscript}
-          onReturnToMemo={hasContent ? start.dismissDenial : undefined}
+          permission={recordingStart.deniedPermission}
+          onRecordAudioOnly={recordingStart.startWithoutTranscript}
+          onReturnToMemo={hasContent ? recordingStart.dismissDenial : undefined}
         />
       ) : (
         <View
@@ -122,7 +124,7 @@ export function Recorder({ draft }: { draft: Draft }): ReactElement {
           </LiveTranscript>
           <RecordingControls
             phase={phase}
-            onStart={start.startRecording}
+            onStart={recordingStart.startRecording}
             onPause={() => session.pause('user')}
             onStop={stopRecording}
           />
