@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 
 import { formatRecoveryCode } from '@/lib/sync/recovery-code';
 
-import { exportBytes, restoreBytes } from '../archive-helpers';
+import { exportBytes, restoreBytes } from '../export-and-restore';
 import { readSyncedContent } from '../sync-device';
 import {
   assertConvergence,

@@ -1,4 +1,4 @@
-import { clearChatThread, writeChatMessage } from '@/lib/chat/chat-messages';
+import { clearChatThread } from '@/lib/chat/chat-messages';
 import { readDraft } from '@/lib/drafts/draft-rows';
 import type { DraftFields } from '@/lib/drafts/draft';
 import { openEditDraft } from '@/lib/drafts/edit-drafts';
@@ -13,9 +13,9 @@ import { requestOrganising } from '@/lib/organise/ai-status';
 import { runOrganiseJob } from '@/lib/organise/organise-item';
 import { readWorkProfile, saveWorkProfile } from '@/lib/profile/work-profile';
 import { SEGMENT_BYTE_COUNT } from '@/lib/sync/object-names';
-import { markRecordChanged } from '@/lib/sync/record-changes';
 import { getErrorCode } from '@/services/coded-error';
 
+import { seedAnswer } from '../seed-answer';
 import { saveStoredDraft, seedDraft } from '../seed-item';
 import { PLAINTEXT_PREFIX } from './ledger';
 import type { SimulatedDevice, World } from './simulated-device';
@@ -100,21 +100,6 @@ async function editLabel(world: World, library: Library): Promise<void> {
   else await mergeLabel(library, kind, label.id, target.id);
 }
 
-function addChatMessage({ ledger }: World, library: Library): Promise<void> {
-  const [id, createdAt] = [library.createId(), library.getCurrentTime()];
-  const message = {
-    id,
-    createdAt,
-    text: ledger.createWord(),
-    isNotFound: false,
-    scopeItemId: null,
-  };
-  return library.database.runTransaction(async (transaction) => {
-    await writeChatMessage(transaction, { ...message, role: 'user', citations: [] });
-    await markRecordChanged(transaction, 'chatMessage', id, createdAt);
-  });
-}
-
 async function editProfile({ random, ledger }: World, library: Library): Promise<void> {
   const field = random.getBoolean(0.7) ? 'duties' : 'role';
   const profile = await readWorkProfile(library.database);
@@ -139,7 +124,7 @@ const WEIGHTED_ACTIONS: [number, UserAction][] = [
   [1, createItemAction((_world, library, id) => requestOrganising(library, id))],
   [6, runOrganiseJobs],
   [5, editLabel],
-  [2, addChatMessage],
+  [2, ({ ledger }, library) => seedAnswer(library, ledger.createWord())],
   [1, (_world, library) => clearChatThread(library)],
   [2, editProfile],
 ];

@@ -23,11 +23,15 @@ import {
 /** More than any part holds, with the files that macOS adds to a ZIP counted. */
 const MAX_EXTRACTED_SIZE = 2 ** 32;
 
+/** Google Drive and mail services put the files of one download into a ZIP of their own. */
+const EXPORT_FILE_PATTERN = /(^|\/)sheaf[^/]*\.zip$/i;
+
 export const ARCHIVE_ERROR_CODES = [
   ...ZIP_ERROR_CODES,
   'archiveTooNew',
   'archiveIncomplete',
   'archiveHasSeveralExports',
+  'archiveNested',
 ] as const;
 
 export type ArchiveErrorCode = (typeof ARCHIVE_ERROR_CODES)[number];
@@ -40,7 +44,11 @@ export function createArchiveError(code: ArchiveErrorCode, message: string): Cod
 function indexEntries(entries: readonly ZipEntry[]): Map<string, ZipEntry> {
   const manifests = entries.filter(({ name }) => `/${name}`.endsWith(`/${MANIFEST_NAME}`));
   const [manifest] = manifests;
-  if (!manifest) throw createArchiveError('archiveForeign', `No entry is ${MANIFEST_NAME}`);
+  if (!manifest) {
+    const isNested = entries.some(({ name }) => EXPORT_FILE_PATTERN.test(name));
+    const code = isNested ? 'archiveNested' : 'archiveForeign';
+    throw createArchiveError(code, `No entry is ${MANIFEST_NAME}`);
+  }
   if (manifests.length > 1) {
     throw createArchiveError('archiveHasSeveralExports', `Found ${manifests.length} manifests`);
   }

@@ -6,9 +6,9 @@ import JSZip from 'jszip';
 
 import { listLabels } from '@/lib/labels/list-labels';
 
-import { readUserData, restoreBytes } from '../../../test/archive-helpers';
-import { createTestLibrary } from '../../../test/create-test-library';
 import { editZip, editZipJson } from '../../../test/edit-zip';
+import { createRestoredLibrary } from '../../../test/export-and-restore';
+import { readUserData } from '../../../test/library-state';
 
 function readFixture(name: string): Uint8Array {
   return readFileSync(path.join(__dirname, '../../../test/fixtures', name));
@@ -16,12 +16,6 @@ function readFixture(name: string): Uint8Array {
 
 /** People keep files like this one for years. Never regenerate it: add one for each new version. */
 const VERSION_1_EXPORT = readFixture('export-v1.zip');
-
-async function restoreIntoEmptyLibrary(bytes: Uint8Array) {
-  const library = await createTestLibrary();
-  await restoreBytes(library, bytes);
-  return library;
-}
 
 function renameEntries(getName: (name: string) => string, extraFiles = {}): Uint8Array {
   const entries = Object.entries(unzipSync(VERSION_1_EXPORT));
@@ -31,7 +25,7 @@ function renameEntries(getName: (name: string) => string, extraFiles = {}): Uint
 
 describe('a version 1 export', () => {
   it('restores its items', async () => {
-    const { items } = await readUserData(await restoreIntoEmptyLibrary(VERSION_1_EXPORT));
+    const { items } = await readUserData(await createRestoredLibrary(VERSION_1_EXPORT));
 
     const details = items.map(({ detail }) => detail);
     expect(details.sort((first, second) => first.updatedAt - second.updatedAt)).toMatchObject([
@@ -55,7 +49,7 @@ describe('a version 1 export', () => {
   });
 
   it('restores its media, chat and profile', async () => {
-    const data = await readUserData(await restoreIntoEmptyLibrary(VERSION_1_EXPORT));
+    const data = await readUserData(await createRestoredLibrary(VERSION_1_EXPORT));
 
     const mediaSizes = Object.values(data.media).map((base64) => atob(base64).length);
     expect(mediaSizes).toEqual([389, 52]);
@@ -64,7 +58,7 @@ describe('a version 1 export', () => {
   });
 
   it('restores a category that has no items', async () => {
-    const { database } = await restoreIntoEmptyLibrary(VERSION_1_EXPORT);
+    const { database } = await createRestoredLibrary(VERSION_1_EXPORT);
 
     expect((await listLabels(database, 'category')).map(({ name }) => name)).toContain('Training');
   });
@@ -105,9 +99,9 @@ it.each<[string, () => Uint8Array | Promise<Uint8Array>]>([
   ],
   ['an unknown field', () => editZipJson(VERSION_1_EXPORT, 'manifest.json', { theme: 'dark' })],
 ])('restores the same from an export that was zipped again with %s', async (_name, createBytes) => {
-  const expectedData = await readUserData(await restoreIntoEmptyLibrary(VERSION_1_EXPORT));
+  const expectedData = await readUserData(await createRestoredLibrary(VERSION_1_EXPORT));
 
-  const library = await restoreIntoEmptyLibrary(await createBytes());
+  const library = await createRestoredLibrary(await createBytes());
 
   expect(await readUserData(library)).toEqual(expectedData);
 });

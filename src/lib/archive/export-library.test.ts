@@ -3,16 +3,10 @@ import JSZip from 'jszip';
 
 import { deleteItem } from '@/lib/items/delete-item';
 
-import {
-  exportBytes,
-  exportParts,
-  listItems,
-  listTemporaryPaths,
-  readUserData,
-  restoreBytes,
-  seedAnswer,
-} from '../../../test/archive-helpers';
 import { createTestLibrary, type TestLibrary } from '../../../test/create-test-library';
+import { createRestoredLibrary, exportBytes, exportParts } from '../../../test/export-and-restore';
+import { listItems, listTemporaryPaths, readUserData } from '../../../test/library-state';
+import { seedAnswer } from '../../../test/seed-answer';
 import { seedItem } from '../../../test/seed-item';
 import { exportLibrary } from './export-library';
 import { measureLibrary } from './measure-library';
@@ -65,10 +59,9 @@ it('numbers Markdown files whose names differ only in case', async () => {
 });
 
 it('exports a chat that is longer than one record', async () => {
-  for (let index = 0; index < 501; index += 1) await seedAnswer(library, `Answer ${index}`, 'id');
-  const target = await createTestLibrary();
+  for (let index = 0; index < 501; index += 1) await seedAnswer(library, `Answer ${index}`);
 
-  await restoreBytes(target, await exportBytes(library));
+  const target = await createRestoredLibrary(await exportBytes(library));
 
   expect((await readUserData(target)).chat).toHaveLength(501);
 });
@@ -108,9 +101,8 @@ describe('a library beyond the limits of one file', () => {
 
   it('restores a part without the others', async () => {
     const parts = await exportParts(library, { partLimits });
-    const target = await createTestLibrary();
 
-    await restoreBytes(target, parts[1]!);
+    const target = await createRestoredLibrary(parts[1]!);
 
     expect(await listItems(target)).toHaveLength(2);
     expect(await target.fileStore.listFiles('media')).toHaveLength(2);
@@ -127,9 +119,7 @@ describe('an item whose page image is lost', () => {
   });
 
   it('restores with the text of the page', async () => {
-    const target = await createTestLibrary();
-
-    await restoreBytes(target, await exportBytes(library));
+    const target = await createRestoredLibrary(await exportBytes(library));
 
     expect((await listItems(target))[0]?.detail.pages).toMatchObject([{ ocrText: 'Agenda' }]);
   });

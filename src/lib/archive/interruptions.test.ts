@@ -2,10 +2,11 @@ import { deleteItem } from '@/lib/items/delete-item';
 import { deleteOrphanFiles, TEMPORARY_DIRECTORY } from '@/lib/media/media-files';
 import { CodedError } from '@/services/coded-error';
 
-import { exportBytes, readLibraryState, restoreBytes } from '../../../test/archive-helpers';
 import { createTestLibrary } from '../../../test/create-test-library';
+import { exportBytes, restoreBytes } from '../../../test/export-and-restore';
 import { MemoryFileStore } from '../../../test/fakes/memory-file-store';
 import { createSqliteDatabase } from '../../../test/fakes/sqlite-database';
+import { readLibraryState } from '../../../test/library-state';
 import { seedItem } from '../../../test/seed-item';
 import { SimulatedProcess } from '../../../test/sync-simulation/simulated-process';
 

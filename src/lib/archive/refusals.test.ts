@@ -3,15 +3,11 @@ import { strToU8, unzipSync, zipSync } from 'fflate';
 
 import { getErrorCode } from '@/services/coded-error';
 
-import {
-  exportBytes,
-  readLibraryState,
-  readUserData,
-  restoreBytes,
-} from '../../../test/archive-helpers';
 import { createTestLibrary, type TestLibrary } from '../../../test/create-test-library';
 import { editZip, editZipJson } from '../../../test/edit-zip';
+import { exportBytes, restoreBytes } from '../../../test/export-and-restore';
 import { createPickedArchive } from '../../../test/fakes/transfer-fakes';
+import { readLibraryState, readUserData } from '../../../test/library-state';
 import { seedItem } from '../../../test/seed-item';
 import { ARCHIVE_ERROR_CODES, type ArchiveErrorCode } from './archive-reader';
 import { openArchive } from './open-archive';
@@ -71,6 +67,7 @@ const CASES: [string, ArchiveErrorCode, () => Uint8Array][] = [
   ['another manifest', 'archiveForeign', () => zipSync({ 'manifest.json': strToU8('{"a":1}') })],
   ['a later version', 'archiveTooNew', () => editZipJson(archive, 'manifest.json', { version: 2 })],
   ['two exports', 'archiveHasSeveralExports', () => addEntry('other/manifest.json')],
+  ['an export in a ZIP', 'archiveNested', () => zipSync({ 'Backup/Sheaf-2027.ZIP': archive })],
   ['a parent path', 'archiveUnsafePath', () => addEntry('media/../../sheaf.db')],
   ['a Windows parent path', 'archiveUnsafePath', () => addEntry('..\\sheaf.db')],
   ['an absolute path', 'archiveUnsafePath', () => addEntry('/sheaf.db')],

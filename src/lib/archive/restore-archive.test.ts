@@ -4,17 +4,13 @@ import { deleteLabel, renameLabel } from '@/lib/labels/edit-labels';
 import { EMPTY_WORK_PROFILE, readWorkProfile, saveWorkProfile } from '@/lib/profile/work-profile';
 
 import {
-  exportBytes,
-  listItems,
-  readLibraryState,
-  restoreBytes,
-  seedAnswer,
-} from '../../../test/archive-helpers';
-import {
   createTestLibrary,
   runQueuedJobs,
   type TestLibrary,
 } from '../../../test/create-test-library';
+import { createRestoredLibrary, exportBytes, restoreBytes } from '../../../test/export-and-restore';
+import { listItems, readLibraryState } from '../../../test/library-state';
+import { seedAnswer } from '../../../test/seed-answer';
 import { editItem, seedItem } from '../../../test/seed-item';
 
 let currentTime: number;
@@ -22,27 +18,21 @@ let library: TestLibrary;
 let itemId: string;
 let archive: Uint8Array;
 
-function createPhone() {
-  return createTestLibrary({ getCurrentTime: () => (currentTime += 1_000) });
+function advanceClock() {
+  return (currentTime += 1_000);
 }
 
-async function createRestoredPhone() {
-  const phone = await createPhone();
-  await restoreBytes(phone, archive);
-  return phone;
-}
-
-async function listDetails(phone: TestLibrary) {
-  const details = (await listItems(phone)).map(({ detail }) => detail);
+async function listDetails(source: TestLibrary) {
+  const details = (await listItems(source)).map(({ detail }) => detail);
   return details.sort((first, second) => second.updatedAt - first.updatedAt);
 }
 
 beforeEach(async () => {
   currentTime = Date.UTC(2027, 0, 1);
-  library = await createPhone();
+  library = await createTestLibrary({ getCurrentTime: advanceClock });
   itemId = await seedItem(library, { body: 'First', categoryName: 'Travel', pageTexts: ['Page'] });
   await runQueuedJobs(library);
-  await seedAnswer(library, 'Answer', itemId);
+  await seedAnswer(library, 'Answer', [itemId]);
   archive = await exportBytes(library);
 });
 
@@ -56,9 +46,9 @@ it('changes nothing in the library that the export came from', async () => {
 });
 
 it('does not organise an item again when its AI result is current', async () => {
-  const phone = await createRestoredPhone();
+  const otherLibrary = await createRestoredLibrary(archive, advanceClock);
 
-  expect(await phone.database.query('SELECT kind FROM jobs')).toEqual([{ kind: 'embed' }]);
+  expect(await otherLibrary.database.query('SELECT kind FROM jobs')).toEqual([{ kind: 'embed' }]);
 });
 
 it('brings back a page image that was lost here', async () => {
@@ -82,13 +72,13 @@ describe('an item that was deleted here', () => {
   });
 
   it('returns under the same id on another phone', async () => {
-    const otherPhone = await createRestoredPhone();
-    await deleteItem(otherPhone, itemId);
+    const otherLibrary = await createRestoredLibrary(archive, advanceClock);
+    await deleteItem(otherLibrary, itemId);
 
     await restoreBytes(library, archive);
-    await restoreBytes(otherPhone, archive);
+    await restoreBytes(otherLibrary, archive);
 
-    expect((await listDetails(otherPhone))[0]?.id).toBe((await listDetails(library))[0]?.id);
+    expect((await listDetails(otherLibrary))[0]?.id).toBe((await listDetails(library))[0]?.id);
   });
 
   it('returns again after a second deletion', async () => {
@@ -134,25 +124,25 @@ describe('an item whose text differs', () => {
   });
 
   it('takes a later edit from the export, and keeps the text here as a conflict copy', async () => {
-    const phone = await createRestoredPhone();
+    const otherLibrary = await createRestoredLibrary(archive, advanceClock);
     await editItem(library, itemId, { body: 'Second' });
 
-    await restoreBytes(phone, await exportBytes(library));
+    await restoreBytes(otherLibrary, await exportBytes(library));
 
-    expect(await listDetails(phone)).toMatchObject([
+    expect(await listDetails(otherLibrary)).toMatchObject([
       { id: itemId, body: 'Second', conflictOfId: null },
       { body: 'First', conflictOfId: itemId },
     ]);
   });
 
   it('keeps both summaries when the user wrote both', async () => {
-    const phone = await createRestoredPhone();
-    await editItem(phone, itemId, { summary: 'Written here' });
+    const otherLibrary = await createRestoredLibrary(archive, advanceClock);
+    await editItem(otherLibrary, itemId, { summary: 'Written here' });
     await editItem(library, itemId, { summary: 'Written there' });
 
-    await restoreBytes(phone, await exportBytes(library));
+    await restoreBytes(otherLibrary, await exportBytes(library));
 
-    expect((await listDetails(phone)).map((item) => item.summary)).toEqual([
+    expect((await listDetails(otherLibrary)).map((item) => item.summary)).toEqual([
       'Written there',
       'Written here',
     ]);
@@ -160,12 +150,12 @@ describe('an item whose text differs', () => {
 });
 
 it('adds tags that were set after the version here, without a conflict copy', async () => {
-  const phone = await createRestoredPhone();
+  const otherLibrary = await createRestoredLibrary(archive, advanceClock);
   await editItem(library, itemId, { tagNames: ['q3'] });
 
-  await restoreBytes(phone, await exportBytes(library));
+  await restoreBytes(otherLibrary, await exportBytes(library));
 
-  expect(await listDetails(phone)).toMatchObject([{ tags: [{ tag: { name: 'q3' } }] }]);
+  expect(await listDetails(otherLibrary)).toMatchObject([{ tags: [{ tag: { name: 'q3' } }] }]);
 });
 
 it('keeps a category renamed as it is here', async () => {
@@ -178,13 +168,13 @@ it('keeps a category renamed as it is here', async () => {
 });
 
 it('fills only the empty fields of the work profile', async () => {
-  const phone = await createPhone();
-  await saveWorkProfile(phone, { ...EMPTY_WORK_PROFILE, role: 'Buyer' });
+  const otherLibrary = await createTestLibrary();
+  await saveWorkProfile(otherLibrary, { ...EMPTY_WORK_PROFILE, role: 'Buyer' });
   await saveWorkProfile(library, { ...EMPTY_WORK_PROFILE, role: 'Lead', department: 'Finance' });
 
-  await restoreBytes(phone, await exportBytes(library));
+  await restoreBytes(otherLibrary, await exportBytes(library));
 
-  expect(await readWorkProfile(phone.database)).toMatchObject({
+  expect(await readWorkProfile(otherLibrary.database)).toMatchObject({
     role: 'Buyer',
     department: 'Finance',
   });
@@ -204,32 +194,32 @@ it('needs no space for media that is here already', async () => {
 
 describe('an interrupted restore changes nothing', () => {
   it('when the file fits but its contents do not', async () => {
-    const phone = await createPhone();
-    const expectedState = await readLibraryState(phone);
+    const otherLibrary = await createTestLibrary();
+    const expectedState = await readLibraryState(otherLibrary);
     jest
-      .spyOn(phone.fileStore, 'getFreeBytes')
+      .spyOn(otherLibrary.fileStore, 'getFreeBytes')
       .mockResolvedValueOnce(30_000_000)
       .mockResolvedValueOnce(20_000_000);
 
-    await expect(restoreBytes(phone, archive)).rejects.toMatchObject({ code: 'diskFull' });
-    expect(await readLibraryState(phone)).toEqual(expectedState);
+    await expect(restoreBytes(otherLibrary, archive)).rejects.toMatchObject({ code: 'diskFull' });
+    expect(await readLibraryState(otherLibrary)).toEqual(expectedState);
   });
 
   it('when it is cancelled after the rows are written', async () => {
-    const phone = await createPhone();
-    const expectedState = await readLibraryState(phone);
+    const otherLibrary = await createTestLibrary();
+    const expectedState = await readLibraryState(otherLibrary);
     const controller = new AbortController();
-    const moveFile = phone.fileStore.moveFile.bind(phone.fileStore);
-    jest.spyOn(phone.fileStore, 'moveFile').mockImplementation((sourcePath, destinationPath) => {
-      controller.abort();
-      return moveFile(sourcePath, destinationPath);
-    });
+    const moveFile = otherLibrary.fileStore.moveFile.bind(otherLibrary.fileStore);
+    jest
+      .spyOn(otherLibrary.fileStore, 'moveFile')
+      .mockImplementation((sourcePath, destinationPath) => {
+        controller.abort();
+        return moveFile(sourcePath, destinationPath);
+      });
 
-    await expect(restoreBytes(phone, archive, { signal: controller.signal })).rejects.toMatchObject(
-      {
-        code: 'cancelled',
-      },
-    );
-    expect(await readLibraryState(phone)).toEqual(expectedState);
+    const restoration = restoreBytes(otherLibrary, archive, { signal: controller.signal });
+
+    await expect(restoration).rejects.toMatchObject({ code: 'cancelled' });
+    expect(await readLibraryState(otherLibrary)).toEqual(expectedState);
   });
 });

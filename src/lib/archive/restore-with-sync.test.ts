@@ -4,16 +4,13 @@ import { createLabel } from '@/lib/labels/edit-labels';
 import { EMPTY_WORK_PROFILE, saveWorkProfile } from '@/lib/profile/work-profile';
 
 import {
-  exportBytes,
-  readLibraryState,
-  restoreBytes,
-  seedAnswer,
-} from '../../../test/archive-helpers';
-import {
   createTestLibrary,
   runQueuedJobs,
   type TestLibrary,
 } from '../../../test/create-test-library';
+import { exportBytes, restoreBytes } from '../../../test/export-and-restore';
+import { readLibraryState } from '../../../test/library-state';
+import { seedAnswer } from '../../../test/seed-answer';
 import { editItem, seedItem } from '../../../test/seed-item';
 import { createDevicePair, DAY_MS, readSyncedContent } from '../../../test/sync-device';
 
@@ -23,7 +20,7 @@ it('sends everything that was restored to the other device', async () => {
   await runQueuedJobs(source);
   await createLabel(source, 'category', 'Training');
   await saveWorkProfile(source, { ...EMPTY_WORK_PROFILE, role: 'Buyer' });
-  await seedAnswer(source, 'Answer', itemId);
+  await seedAnswer(source, 'Answer', [itemId]);
   const { deviceA, deviceB, syncBoth } = await createDevicePair();
 
   await restoreBytes(deviceA.library, await exportBytes(source));
@@ -49,7 +46,7 @@ it('keeps a restored item and its image, although its deletion has synced', asyn
 
 it('keeps a restored chat, although its deletion has synced', async () => {
   const { deviceA, deviceB, syncBoth } = await createDevicePair();
-  await seedAnswer(deviceA.library, 'Answer', await seedItem(deviceA.library));
+  await seedAnswer(deviceA.library, 'Answer', [await seedItem(deviceA.library)]);
   const archive = await exportBytes(deviceA.library);
   await syncBoth();
   deviceA.clock.currentTime += DAY_MS;

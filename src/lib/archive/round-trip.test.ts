@@ -9,24 +9,21 @@ import { findLabelByName } from '@/lib/labels/label-rows';
 import { saveWorkProfile } from '@/lib/profile/work-profile';
 
 import {
-  exportBytes,
-  exportParts,
-  listItems,
-  readLibraryState,
-  readUserData,
-  restoreBytes,
-  seedAnswer,
-} from '../../../test/archive-helpers';
-import {
   createTestLibrary,
   runQueuedJobs,
   type TestLibrary,
 } from '../../../test/create-test-library';
+import {
+  createRestoredLibrary,
+  exportBytes,
+  exportParts,
+  restoreBytes,
+} from '../../../test/export-and-restore';
+import { listItems, readLibraryState, readUserData } from '../../../test/library-state';
+import { seedAnswer } from '../../../test/seed-answer';
 import { editItem, seedItem } from '../../../test/seed-item';
 
 type Action = (library: TestLibrary) => Promise<unknown>;
-
-const PROPERTY_OPTIONS = { seed: 7, numRuns: 20 };
 
 const text = fc.oneof(
   fc.string({ unit: 'grapheme', maxLength: 20 }),
@@ -72,7 +69,7 @@ const changeItem = fc
     if (change === 'pin') return setItemPinned(library, id, true);
     if (change === 'edit') return editItem(library, id, { body: `Edited ${newText}` });
     if (change === 'delete') return deleteItem(library, id);
-    if (change === 'cite') return seedAnswer(library, newText, id);
+    if (change === 'cite') return seedAnswer(library, newText, [id]);
     const content = await readItemContent(library.database, id);
     const copy = { ...content!, id: library.createId(), conflictOfId: id };
     return library.database.runTransaction((transaction) => writeLocalChange(transaction, copy, 1));
@@ -103,85 +100,70 @@ const history = fc.array(
   { maxLength: 25, size: 'max' },
 );
 
-async function createLibraryAfter(actions: Action[]) {
-  let currentTime = Date.UTC(2027, 0, 1);
-  const library = await createTestLibrary({ getCurrentTime: () => (currentTime += 1_000) });
-  for (const action of actions) await action(library);
-  return library;
+async function listBodies(library: TestLibrary) {
+  return (await listItems(library)).map(({ detail }) => detail.body);
 }
 
-it('restores the same items, labels, chat, profile and media into an empty library', async () => {
-  await fc.assert(
-    fc.asyncProperty(history, async (actions) => {
-      const source = await createLibraryAfter(actions);
-      const target = await createTestLibrary();
+/** Returns the library's export, whole and in parts, with what it holds. */
+async function createSnapshot(library: TestLibrary) {
+  return {
+    bytes: await exportBytes(library),
+    parts: await exportParts(library, { partLimits: { maxSize: 1e6, maxEntryCount: 10 } }),
+    userData: await readUserData(library),
+    bodies: await listBodies(library),
+  };
+}
 
-      await restoreBytes(target, await exportBytes(source));
+// Building a library takes most of the time, so all properties share each sample.
+const SAMPLES = fc.sample(fc.tuple(history, history), { seed: 7, numRuns: 20 });
 
-      expect(await readUserData(target)).toEqual(await readUserData(source));
-    }),
-    PROPERTY_OPTIONS,
-  );
-});
+describe.each(SAMPLES)('random history %#', (earlierActions, laterActions) => {
+  let source: TestLibrary;
+  let snapshots: Record<'older' | 'newer', Awaited<ReturnType<typeof createSnapshot>>>;
 
-it('restores the same library from parts in reverse order', async () => {
-  await fc.assert(
-    fc.asyncProperty(history, async (actions) => {
-      const source = await createLibraryAfter(actions);
-      const target = await createTestLibrary();
-      const parts = await exportParts(source, { partLimits: { maxSize: 1e6, maxEntryCount: 10 } });
-
-      for (const part of parts.toReversed()) await restoreBytes(target, part);
-
-      expect(await readUserData(target)).toEqual(await readUserData(source));
-    }),
-    PROPERTY_OPTIONS,
-  );
-});
-
-describe.each(['older', 'newer'])('with an export that is %s than the library', (age) => {
-  async function createExportAndLibrary(sharedActions: Action[], laterActions: Action[]) {
-    const source = await createLibraryAfter(sharedActions);
-    const olderExport = await exportBytes(source);
+  beforeAll(async () => {
+    let currentTime = Date.UTC(2027, 0, 1);
+    source = await createTestLibrary({ getCurrentTime: () => (currentTime += 1_000) });
+    for (const action of earlierActions) await action(source);
+    const older = await createSnapshot(source);
     for (const action of laterActions) await action(source);
-    if (age === 'older') return { bytes: olderExport, library: source };
-    const library = await createTestLibrary();
-    await restoreBytes(library, olderExport);
-    return { bytes: await exportBytes(source), library };
-  }
-
-  async function listBodies(library: TestLibrary) {
-    return (await listItems(library)).map(({ detail }) => detail.body);
-  }
-
-  it('changes nothing in a second restore', async () => {
-    await fc.assert(
-      fc.asyncProperty(history, history, async (sharedActions, laterActions) => {
-        const { bytes, library } = await createExportAndLibrary(sharedActions, laterActions);
-        await restoreBytes(library, bytes);
-        const expectedState = await readLibraryState(library);
-
-        await restoreBytes(library, bytes);
-
-        expect(await readLibraryState(library)).toEqual(expectedState);
-      }),
-      PROPERTY_OPTIONS,
-    );
+    snapshots = { older, newer: await createSnapshot(source) };
   });
 
-  it('keeps every text of both sides', async () => {
-    await fc.assert(
-      fc.asyncProperty(history, history, async (sharedActions, laterActions) => {
-        const { bytes, library } = await createExportAndLibrary(sharedActions, laterActions);
-        const archivedLibrary = await createTestLibrary();
-        await restoreBytes(archivedLibrary, bytes);
-        const expectedBodies = [await listBodies(library), await listBodies(archivedLibrary)];
+  it('restores the same items, labels, chat, profile and media into an empty library', async () => {
+    const target = await createRestoredLibrary(snapshots.newer.bytes);
 
-        await restoreBytes(library, bytes);
+    expect(await readUserData(target)).toEqual(snapshots.newer.userData);
+  });
 
-        expect(new Set(await listBodies(library))).toEqual(new Set(expectedBodies.flat()));
-      }),
-      PROPERTY_OPTIONS,
-    );
+  it('restores the same library from parts in reverse order', async () => {
+    const target = await createTestLibrary();
+
+    for (const part of snapshots.older.parts.toReversed()) await restoreBytes(target, part);
+
+    expect(await readUserData(target)).toEqual(snapshots.older.userData);
+  });
+
+  describe.each(['older', 'newer'] as const)('after restoring an export that is %s', (age) => {
+    let library: TestLibrary;
+
+    beforeAll(async () => {
+      library = age === 'older' ? source : await createRestoredLibrary(snapshots.older.bytes);
+      await restoreBytes(library, snapshots[age].bytes);
+    });
+
+    it('has every text of both sides', async () => {
+      const expectedBodies = new Set([...snapshots.older.bodies, ...snapshots.newer.bodies]);
+
+      expect(new Set(await listBodies(library))).toEqual(expectedBodies);
+    });
+
+    it('changes nothing in a second restore', async () => {
+      const expectedState = await readLibraryState(library);
+
+      await restoreBytes(library, snapshots[age].bytes);
+
+      expect(await readLibraryState(library)).toEqual(expectedState);
+    });
   });
 });
