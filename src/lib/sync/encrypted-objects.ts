@@ -1,3 +1,4 @@
+import type { ChunkHandler } from '@/lib/media/file-streams';
 import { CodedError, getErrorCode } from '@/services/coded-error';
 import type { SyncServices } from '@/services/sync-services';
 
@@ -64,18 +65,16 @@ export class EncryptedObjects {
     this.options.unreadableSegments.set(name, error);
   }
 
-  /** Returns the plaintext, or null when the segment has not arrived or is unreadable. */
-  async readSegment(segment: Segment): Promise<Uint8Array | null> {
-    this.throwIfCancelled();
-    const { services, key } = this.options;
-    const envelope = await services.cloudStorage.readObject(segment.name);
-    if (!envelope) return null;
-    try {
-      return await openEnvelope(services.cipher, key, segment.name, envelope);
-    } catch (error) {
-      this.markUnreadable(segment, getErrorCode(error) as EnvelopeError);
-      return null;
+  /** Passes on each plaintext up to the first that is unavailable. Returns true when none is. */
+  async readSegments(segments: readonly Segment[], onPlaintext: ChunkHandler): Promise<boolean> {
+    let isComplete = true;
+    // Every segment is requested, because iCloud starts to fetch one when it is first read.
+    for (const segment of segments) {
+      const plaintext = await this.readSegment(segment);
+      if (!plaintext) isComplete = false;
+      else if (isComplete) await onPlaintext(plaintext);
     }
+    return isComplete;
   }
 
   /** Skips a segment that is listed, so an interrupted upload resumes under the same `uploadId`. */
@@ -98,6 +97,20 @@ export class EncryptedObjects {
       await this.options.services.cloudStorage.deleteObject(name);
     }
     this.segmentsByObjectId.delete(objectId);
+  }
+
+  /** Returns the plaintext, or null when the segment has not arrived or is unreadable. */
+  private async readSegment(segment: Segment): Promise<Uint8Array | null> {
+    this.throwIfCancelled();
+    const { services, key } = this.options;
+    const envelope = await services.cloudStorage.readObject(segment.name);
+    if (!envelope) return null;
+    try {
+      return await openEnvelope(services.cipher, key, segment.name, envelope);
+    } catch (error) {
+      this.markUnreadable(segment, getErrorCode(error) as EnvelopeError);
+      return null;
+    }
   }
 
   private addSegment(segment: Segment): void {

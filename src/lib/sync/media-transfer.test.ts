@@ -1,3 +1,4 @@
+import { deleteItem } from '@/lib/items/delete-item';
 import { CodedError } from '@/services/coded-error';
 
 import { seedItem } from '../../../test/seed-item';
@@ -46,6 +47,37 @@ describe('media', () => {
     expect(bytes.equals(await deviceB.library.fileStore.readBytes(path))).toBe(true);
   });
 
+  it('arrives in two syncs from a cloud that fetches each segment on its first read', async () => {
+    const { cloud, deviceA, deviceB } = await createDevicePair();
+    const { path, bytes } = await seedLongRecording(deviceA);
+    await deviceA.sync();
+    const unfetchedPaths = new Set(listPaths(cloud, 'm'));
+    spyOnTransfers(deviceB).read.mockImplementation(async (name) =>
+      unfetchedPaths.delete(`first/${name}`) ? null : cloud.get(`first/${name}`)!,
+    );
+
+    await deviceB.sync();
+    await deviceB.sync();
+
+    expect(bytes.equals(await deviceB.library.fileStore.readBytes(path))).toBe(true);
+  });
+
+  it('skips no segment when a later one arrives first', async () => {
+    const { cloud, deviceA, deviceB } = await createDevicePair();
+    const { path, bytes } = await seedLongRecording(deviceA);
+    await deviceA.sync();
+    const { read } = spyOnTransfers(deviceB);
+    read.mockImplementation(async (name) =>
+      /-[02]-3$/.test(name) ? null : cloud.get(`first/${name}`)!,
+    );
+    await deviceB.sync();
+    read.mockRestore();
+
+    await deviceB.sync();
+
+    expect(bytes.equals(await deviceB.library.fileStore.readBytes(path))).toBe(true);
+  });
+
   it('holds an item back until its files have arrived', async () => {
     const { cloud, deviceA, deviceB } = await createDevicePair();
     await seedItem(deviceA.library, { pageTexts: ['Page'] });
@@ -81,15 +113,58 @@ describe('media', () => {
 
     expect(await deviceB.readItems()).toMatchObject([{ pages: [{ ocrText: 'Page' }] }]);
   });
+});
 
-  it('arrives once a full phone has room again', async () => {
-    const { deviceA, deviceB } = await createDevicePair();
-    await seedItem(deviceA.library, { pageTexts: ['Page'] });
-    await deviceA.sync();
-    deviceB.library.fileStore.freeBytes = 0;
+describe('a phone with little free space', () => {
+  async function createPairWithFullPhone() {
+    const pair = await createDevicePair();
+    await seedItem(pair.deviceA.library, { pageTexts: ['Page'] });
+    await pair.deviceA.sync();
+    pair.deviceB.library.fileStore.freeBytes = 10_000_000;
+    return pair;
+  }
+
+  it('keeps that space for what the user saves', async () => {
+    const { deviceB } = await createPairWithFullPhone();
+
     await expect(deviceB.sync()).rejects.toMatchObject({ code: 'diskFull' });
 
-    deviceB.library.fileStore.freeBytes = 1_000;
+    expect(deviceB.library.fileStore.files.size).toBe(0);
+  });
+
+  it('uploads its own changes, although it cannot download', async () => {
+    const { deviceA, deviceB } = await createPairWithFullPhone();
+    await seedItem(deviceB.library, { title: 'Only here' });
+    deviceB.library.fileStore.freeBytes = 0;
+
+    await expect(deviceB.sync()).rejects.toMatchObject({ code: 'diskFull' });
+    await deviceA.sync();
+
+    expect((await deviceA.readItems()).map((item) => item.title)).toContain('Only here');
+  });
+
+  it('receives a deletion, which frees space', async () => {
+    const { deviceA, deviceB, syncBoth } = await createDevicePair();
+    const itemId = await seedItem(deviceA.library, { pageTexts: ['Page'] });
+    await syncBoth();
+    for (let count = 0; count < 10; count += 1) {
+      await seedItem(deviceA.library, { pageTexts: ['Page'] });
+    }
+    await deviceA.sync();
+    await deleteItem(deviceA.library, itemId);
+    await deviceA.sync();
+    deviceB.library.fileStore.freeBytes = 0;
+
+    await expect(deviceB.sync()).rejects.toMatchObject({ code: 'diskFull' });
+
+    expect(deviceB.library.fileStore.files.size).toBe(0);
+  });
+
+  it('downloads the media once it has room again', async () => {
+    const { deviceA, deviceB } = await createPairWithFullPhone();
+    await expect(deviceB.sync()).rejects.toMatchObject({ code: 'diskFull' });
+
+    deviceB.library.fileStore.freeBytes = 100_000_000;
     await deviceB.sync();
 
     expect(deviceB.library.fileStore.files).toEqual(deviceA.library.fileStore.files);

@@ -1,3 +1,4 @@
+import { requireFreeSpace } from '@/lib/archive/free-space';
 import { runWithReservedFiles } from '@/lib/media/media-files';
 import type { FileStore } from '@/services/file-store';
 
@@ -57,13 +58,13 @@ async function downloadFile({ library, objects }: SyncRun, path: string): Promis
   const isResumable = byteCount % SEGMENT_BYTE_COUNT === 0;
   if (!isResumable) await fileStore.deleteFile(partialPath);
 
-  for (const segment of segments.slice(isResumable ? byteCount / SEGMENT_BYTE_COUNT : 0)) {
-    const bytes = await objects.readSegment(segment);
-    if (!bytes) return false;
-    await fileStore.appendBytes(partialPath, bytes);
-  }
-  await fileStore.moveFile(partialPath, downloadPath);
-  return true;
+  const missingSegments = segments.slice(isResumable ? byteCount / SEGMENT_BYTE_COUNT : 0);
+  await requireFreeSpace(fileStore, missingSegments.length * SEGMENT_BYTE_COUNT);
+  const isComplete = await objects.readSegments(missingSegments, (bytes) =>
+    fileStore.appendBytes(partialPath, bytes),
+  );
+  if (isComplete) await fileStore.moveFile(partialPath, downloadPath);
+  return isComplete;
 }
 
 /** Puts all of `paths` in the media directory and returns true, or none. The caller reserves them. */

@@ -15,14 +15,13 @@ interface MergeOptions {
 }
 
 export type MergeOutcome =
-  | { status: 'needsItem' | 'needsMedia' | 'unchanged' }
-  | { status: 'changed'; deletedMediaPaths: string[] };
+  { status: 'needsMedia' | 'unchanged' } | { status: 'changed'; deletedMediaPaths: string[] };
 
 async function hasItem(executor: SqlExecutor, id: string): Promise<boolean> {
   return (await executor.queryFirst('SELECT 1 FROM items WHERE id = ?', [id])) !== null;
 }
 
-/** Merges a downloaded record into the library. A `needs` outcome leaves it for a later attempt. */
+/** Merges a downloaded record into the library. `needsMedia` leaves it for a later attempt. */
 export async function mergeRecord(
   transaction: SqlExecutor,
   remote: SyncRecord,
@@ -32,8 +31,10 @@ export async function mergeRecord(
   const remoteObjectId = deriveRecordObjectId(key, remote.version);
 
   if ((key.kind === 'aiResult' || key.kind === 'pin') && !(await hasItem(transaction, key.id))) {
-    if (!(await isItemDeleted(transaction, key.id))) return { status: 'needsItem' };
-    await markObjectSuperseded(transaction, remoteObjectId);
+    // Each sync reads the record again until its item arrives, which from a lost phone is never.
+    if (await isItemDeleted(transaction, key.id)) {
+      await markObjectSuperseded(transaction, remoteObjectId);
+    }
     return { status: 'unchanged' };
   }
 

@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 
 import { eraseDeletedContent } from '@/lib/items/delete-item';
 import { runWithReservedFiles } from '@/lib/media/media-files';
+import { getErrorCode } from '@/services/coded-error';
 
 import { forEachConcurrently } from './concurrency';
 import {
@@ -20,10 +21,11 @@ import { countChanges } from './version';
 export interface PullResult {
   /** Records that could not be read yet or are in a newer format. Their media is unknown. */
   unreadCount: number;
-  /** Records that were read and wait for their item or their media. */
+  /** Records that were read and wait for their media, or for free space. */
   deferredCount: number;
   /** The media that deferred records name. */
   deferredPaths: Set<string>;
+  isDiskFull: boolean;
 }
 
 /** Returns the ids of the record objects that this device has not merged, in their groups. */
@@ -84,7 +86,12 @@ function mergeExclusively(
 /** Downloads and merges every record that is new to this device. */
 export async function pullRecords(run: SyncRun): Promise<PullResult> {
   const { library, objects, listener } = run;
-  const result: PullResult = { unreadCount: 0, deferredCount: 0, deferredPaths: new Set() };
+  const result: PullResult = {
+    unreadCount: 0,
+    deferredCount: 0,
+    deferredPaths: new Set(),
+    isDiskFull: false,
+  };
   const deletedMediaPaths: string[] = [];
   const mediaMutex = new Mutex();
   let hasDeletion = false;
@@ -99,13 +106,20 @@ export async function pullRecords(run: SyncRun): Promise<PullResult> {
     return records.sort(compareMergeOrder);
   }
 
+  /** The sync continues, because deletions free space and this device's changes need none. */
+  function handleDiskFull(error: unknown): null {
+    if (getErrorCode(error) !== 'diskFull') throw error;
+    result.isDiskFull = true;
+    return null;
+  }
+
   async function applyRecord(record: RecordObject): Promise<void> {
-    const outcome = await mergeExclusively(run, record, mediaMutex);
-    if (outcome.status === 'changed') {
+    const outcome = await mergeExclusively(run, record, mediaMutex).catch(handleDiskFull);
+    if (outcome?.status === 'changed') {
       hasDeletion ||= record.data.value === null;
       deletedMediaPaths.push(...outcome.deletedMediaPaths);
       listener.onLibraryChange();
-    } else if (outcome.status !== 'unchanged') {
+    } else if (outcome?.status !== 'unchanged') {
       result.deferredCount += 1;
       for (const path of getRecordMediaPaths(record)) result.deferredPaths.add(path);
     }
@@ -121,6 +135,6 @@ export async function pullRecords(run: SyncRun): Promise<PullResult> {
   } finally {
     if (hasDeletion) await eraseDeletedContent(library, deletedMediaPaths);
   }
-  await downloadMissingMedia(run);
+  await downloadMissingMedia(run).catch(handleDiskFull);
   return result;
 }

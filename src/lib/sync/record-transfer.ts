@@ -29,11 +29,7 @@ export async function downloadRecord(
   const segments = objects.findUpload(objectId);
   if (!segments) return null;
   const parts: Uint8Array[] = [];
-  for (const segment of segments) {
-    const part = await objects.readSegment(segment);
-    if (!part) return null;
-    parts.push(part);
-  }
+  if (!(await objects.readSegments(segments, (part) => void parts.push(part)))) return null;
 
   try {
     return recordObjectSchema.parse(JSON.parse(new TextDecoder().decode(concatBytes(...parts))));

@@ -1,10 +1,11 @@
-import { clearChatThread, writeChatMessage } from '@/lib/chat/chat-messages';
+import { clearChatThread } from '@/lib/chat/chat-messages';
 import { deleteItem } from '@/lib/items/delete-item';
 import { setItemPinned } from '@/lib/items/update-item';
 import { EMPTY_WORK_PROFILE, saveWorkProfile } from '@/lib/profile/work-profile';
 
 import { addNewerObject } from '../../../dev/sync/cloud-faults';
 import { runQueuedJobs } from '../../../test/create-test-library';
+import { seedAnswer } from '../../../test/seed-answer';
 import { editItem, seedItem } from '../../../test/seed-item';
 import { spyOnTransfers } from '../../../test/spy-on-transfers';
 import {
@@ -16,7 +17,6 @@ import {
 } from '../../../test/sync-device';
 import { openEnvelope } from './envelope';
 import { SEGMENT_BYTE_COUNT } from './object-names';
-import { markRecordChanged } from './record-changes';
 import { parseRecoveryCode } from './recovery-code';
 
 const COMPLETE_REPORT = { waitingCount: 0, hasMissingMedia: false, damagedCount: 0, newerCount: 0 };
@@ -37,14 +37,6 @@ async function decryptRecords({ services }: SyncDevice, recoveryCode: string) {
   return records;
 }
 
-function addChatMessage({ library }: SyncDevice, text: string): Promise<void> {
-  const message = { id: 'question', text, isNotFound: false, scopeItemId: null, createdAt: 1 };
-  return library.database.runTransaction(async (transaction) => {
-    await writeChatMessage(transaction, { ...message, role: 'user', citations: [] });
-    await markRecordChanged(transaction, 'chatMessage', message.id, 1);
-  });
-}
-
 describe('a sync', () => {
   it('copies items, media, labels, pins, chat and the profile', async () => {
     const { deviceA, deviceB, syncBoth } = await createDevicePair();
@@ -54,7 +46,7 @@ describe('a sync', () => {
     });
     await runQueuedJobs(deviceA.library);
     await setItemPinned(deviceA.library, itemId, true);
-    await addChatMessage(deviceA, 'When is the drill?');
+    await seedAnswer(deviceA.library, 'The drill is on Friday.');
     await saveWorkProfile(deviceA.library, { ...EMPTY_WORK_PROFILE, role: 'Buyer' });
     const expectedContent = await readSyncedContent(deviceA.library);
 
@@ -113,13 +105,23 @@ describe('a sync', () => {
   it('splits a large record into segments, also within a character', async () => {
     const { deviceA, deviceB, cloud } = await createDevicePair();
     const text = '語'.repeat(SEGMENT_BYTE_COUNT * 0.75);
-    await addChatMessage(deviceA, text);
+    await seedAnswer(deviceA.library, text);
 
     await deviceA.sync();
     await deviceB.sync();
 
     expect(listPaths(cloud, 'r')).toHaveLength(3);
     expect((await readSyncedContent(deviceB.library)).messages[0]?.text === text).toBe(true);
+  });
+
+  it('does not wait for a pin whose item was never uploaded', async () => {
+    const { deviceA, deviceB } = await createDevicePair();
+    const itemId = await seedItem(deviceA.library, { pageTexts: ['Page'] });
+    await setItemPinned(deviceA.library, itemId, true);
+    jest.spyOn(deviceA.library.fileStore, 'readBytes').mockRejectedValue(new Error('Read failed'));
+    await expect(deviceA.sync()).rejects.toThrow('Read failed');
+
+    expect(await deviceB.sync()).toEqual(COMPLETE_REPORT);
   });
 
   it('deletes nothing on the device when the listing omits its objects', async () => {
@@ -141,7 +143,7 @@ describe('deleted content', () => {
     const itemId = await seedItem(deviceA.library, { pageTexts: ['Page'], categoryName: '' });
     await runQueuedJobs(deviceA.library);
     await setItemPinned(deviceA.library, itemId, true);
-    await addChatMessage(deviceA, 'When is the drill?');
+    await seedAnswer(deviceA.library, 'The drill is on Friday.');
     await syncBoth();
 
     await deleteItem(deviceB.library, itemId);

@@ -45,7 +45,7 @@ export class SyncEngine {
     private readonly services: SyncServices,
   ) {}
 
-  /** Safe to interrupt at any point. Rejects with a `StopReason` or a `CloudErrorCode`. */
+  /** Safe to interrupt at any point. Rejects with a `StopReason`, `CloudErrorCode` or `diskFull`. */
   async sync(listener: SyncListener, signal: AbortSignal): Promise<SyncReport> {
     const { library, services, unreadableSegments } = this;
     const key = await services.keyStore.getKey('current');
@@ -66,11 +66,14 @@ export class SyncEngine {
     const previousKey = await this.getPreviousKey(key);
     const previousPull = previousKey && (await pullRecords(createRun(previousKey)));
     const currentPull = await this.exchangeRecords(createRun(key));
+    const pulls = previousPull ? [previousPull, currentPull] : [currentPull];
+    if (pulls.some((pull) => pull.isDiskFull)) {
+      throw new CodedError('diskFull', 'A download exceeds the free space');
+    }
     if (previousKey && previousPull && countWaitingRecords(previousPull) === 0) {
       await deletePreviousCloudCopy(services, previousKey, listing);
     }
 
-    const pulls = previousPull ? [previousPull, currentPull] : [currentPull];
     return {
       waitingCount: pulls.reduce((sum, pull) => sum + countWaitingRecords(pull), 0),
       hasMissingMedia: pulls.some((pull) => pull.deferredPaths.size > 0),

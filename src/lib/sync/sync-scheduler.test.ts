@@ -46,6 +46,16 @@ describe('SyncScheduler', () => {
     expect(task).toHaveBeenCalledTimes(4);
   });
 
+  it('returns to the first delay after a new request', async () => {
+    const scheduler = new SyncScheduler();
+    const task = jest.fn(async () => true);
+    for (let count = 0; count < 10; count += 1) await scheduler.request(task);
+
+    await jest.advanceTimersByTimeAsync(5_000);
+
+    expect(task).toHaveBeenCalledTimes(11);
+  });
+
   it('aborts the running sync on stop and does not retry it', async () => {
     const scheduler = new SyncScheduler();
     const task = createSlowTask(true);

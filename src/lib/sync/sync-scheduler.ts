@@ -14,10 +14,8 @@ export class SyncScheduler {
 
   /** Runs `task` now, or once after the running sync, however many requests arrive meanwhile. */
   request(task: SyncTask): Promise<void> {
-    this.cancelRetry();
-    this.requestedTask = task;
-    this.activeRun ??= this.runWhileRequested();
-    return this.activeRun;
+    this.retryDelayMs = FIRST_RETRY_DELAY_MS;
+    return this.enqueueTask(task);
   }
 
   /** Resolves when the running sync has ended and none is scheduled. */
@@ -26,8 +24,14 @@ export class SyncScheduler {
     this.abortController.abort();
     this.abortController = new AbortController();
     this.cancelRetry();
-    this.retryDelayMs = FIRST_RETRY_DELAY_MS;
     await this.activeRun;
+  }
+
+  private enqueueTask(task: SyncTask): Promise<void> {
+    this.cancelRetry();
+    this.requestedTask = task;
+    this.activeRun ??= this.runWhileRequested();
+    return this.activeRun;
   }
 
   private async runWhileRequested(): Promise<void> {
@@ -36,14 +40,13 @@ export class SyncScheduler {
       const { signal } = this.abortController;
       this.requestedTask = null;
       const needsRetry = await task(signal);
-      if (!needsRetry) this.retryDelayMs = FIRST_RETRY_DELAY_MS;
-      else if (!signal.aborted && !this.requestedTask) this.scheduleRetry(task);
+      if (needsRetry && !signal.aborted && !this.requestedTask) this.scheduleRetry(task);
     }
     this.activeRun = null;
   }
 
   private scheduleRetry(task: SyncTask): void {
-    this.retryTimer = setTimeout(() => void this.request(task), this.retryDelayMs);
+    this.retryTimer = setTimeout(() => void this.enqueueTask(task), this.retryDelayMs);
     this.retryDelayMs = Math.min(this.retryDelayMs * 2, MAX_RETRY_DELAY_MS);
   }
 
