@@ -34,3 +34,7 @@ export function isLaunchOrForeground(action: unknown): boolean {
     appLaunched.match(action) || (lifecycleChanged.match(action) && action.payload === 'active')
   );
 }
+
+export function isBackgroundTransition(action: unknown): boolean {
+  return lifecycleChanged.match(action) && action.payload === 'background';
+}

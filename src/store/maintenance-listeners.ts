@@ -2,9 +2,15 @@ import { truncateWriteAheadLog } from '@/lib/database/prepare-database';
 import { purgeExpiredTombstones } from '@/lib/items/delete-item';
 import { deleteOrphanFiles, TEMPORARY_DIRECTORY } from '@/lib/media/media-files';
 import { recoverInterruptedClips } from '@/lib/recording/recover-clips';
+import { compactIndexes } from '@/lib/search/compact-indexes';
 
 import { api, CACHE_TAGS } from './api';
-import { appLaunched, libraryChanged, startupCleanupCompleted } from './lifecycle-slice';
+import {
+  appLaunched,
+  isBackgroundTransition,
+  libraryChanged,
+  startupCleanupCompleted,
+} from './lifecycle-slice';
 import type { StartListening } from './store-types';
 
 /** A step that fails, as on a full disk, runs again at the next launch and blocks no other. */
@@ -28,6 +34,16 @@ export function startMaintenanceListeners(startListening: StartListening): void 
         () => purgeExpiredTombstones(library),
         () => truncateWriteAheadLog(library.database),
       ]);
+    },
+  });
+
+  // Leaving the app ends a run of deletions, and a launch completes what a kill interrupted.
+  startListening({
+    predicate: (action) => isBackgroundTransition(action) || startupCleanupCompleted.match(action),
+    async effect(_action, { subscribe, unsubscribe, extra: { library } }) {
+      unsubscribe();
+      await runEachStep([() => compactIndexes(library.database)]);
+      subscribe();
     },
   });
 

@@ -4,10 +4,14 @@ import { CONTENT_SCHEMA } from './schema-v1/content';
 import { DRAFT_SCHEMA } from './schema-v1/drafts';
 import { SEARCH_SCHEMA } from './schema-v1/search';
 import { SYNC_SCHEMA } from './schema-v1/sync';
+import { SCHEMA_V2 } from './schema-v2';
 import type { SerializedDatabase } from './serialized-database';
 
 /** The script at index N upgrades schema version N to N + 1. A released script never changes. */
-const MIGRATIONS: readonly string[] = [CONTENT_SCHEMA + DRAFT_SCHEMA + SEARCH_SCHEMA + SYNC_SCHEMA];
+const MIGRATIONS: readonly string[] = [
+  CONTENT_SCHEMA + DRAFT_SCHEMA + SEARCH_SCHEMA + SYNC_SCHEMA,
+  SCHEMA_V2,
+];
 
 export async function migrateDatabase(
   database: SerializedDatabase,

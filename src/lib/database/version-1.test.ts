@@ -74,6 +74,19 @@ describe('a version 1 database', () => {
     expect((await searchTitles(text, mode))[0]).toBe('Expense policy');
   });
 
+  it('loses an index entry that outlived its row', async () => {
+    const connection = new Sqlite(readFileSync(FIXTURE_PATH));
+    connection.exec(`
+      INSERT INTO item_index (rowid, text) VALUES (99, '${'hotels '.repeat(150)}');
+      UPDATE item_index SET summary = 'changed' WHERE rowid = 99;
+      DELETE FROM item_index WHERE rowid = 99;
+    `);
+
+    library = await createTestLibrary({ database: createSqliteDatabase(connection) });
+
+    expect(await searchTitles('hotels')).toEqual(['Expense policy']);
+  });
+
   it('accepts an edit', async () => {
     const [{ id }] = await listRecentItems(library.database, 0);
     await editItem(library, id, { body: 'Taxis need a receipt.' });

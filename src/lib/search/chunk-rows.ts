@@ -1,6 +1,7 @@
 import type { SqlExecutor } from '@/lib/database/serialized-database';
 
 import { listContentStems } from './content-terms';
+import { deleteIndexRows } from './delete-index-rows';
 import { detectLanguage } from './detect-language';
 import { getEmbeddingInput, type Chunk } from './split-chunks';
 
@@ -56,10 +57,30 @@ async function insertChunks(
 
 async function deleteChunks(transaction: SqlExecutor, ids: readonly number[]): Promise<void> {
   if (ids.length === 0) return;
-  const idList = 'SELECT value FROM json_each(?)';
-  const parameters = [JSON.stringify(ids)];
-  await transaction.run(`DELETE FROM chunk_index WHERE rowid IN (${idList})`, parameters);
-  await transaction.run(`DELETE FROM chunks WHERE id IN (${idList})`, parameters);
+  await deleteIndexRows(transaction, 'chunk_index', ids);
+  await transaction.run('DELETE FROM chunks WHERE id IN (SELECT value FROM json_each(?))', [
+    JSON.stringify(ids),
+  ]);
+}
+
+async function updateTitleTerms(
+  transaction: SqlExecutor,
+  itemRowId: number,
+  titleTerms: string,
+): Promise<void> {
+  const rows = await transaction.query<{ id: number; text: string }>(
+    `SELECT rowid AS id, text FROM chunk_index
+     WHERE title <> ? AND rowid IN (SELECT id FROM chunks WHERE item_row_id = ?)`,
+    [titleTerms, itemRowId],
+  );
+  if (rows.length === 0) return;
+  const ids = rows.map((row) => row.id);
+  await deleteIndexRows(transaction, 'chunk_index', ids);
+  await transaction.run(
+    `INSERT INTO chunk_index (rowid, title, text)
+     SELECT value ->> 'id', ?, value ->> 'text' FROM json_each(?)`,
+    [titleTerms, JSON.stringify(rows)],
+  );
 }
 
 /** Pairs each chunk with a stored one of the same text, which keeps its row and its vector. */
@@ -109,11 +130,7 @@ export async function replaceChunks(
        FROM json_each(?) WHERE chunks.id = value ->> 0`,
       [JSON.stringify(moved.map(({ id, pageIndex, start, end }) => [id, pageIndex, start, end]))],
     );
-    await transaction.run(
-      `UPDATE chunk_index SET title = ?
-       WHERE title <> ? AND rowid IN (SELECT id FROM chunks WHERE item_row_id = ?)`,
-      [titleTerms, titleTerms, itemRowId],
-    );
+    await updateTitleTerms(transaction, itemRowId, titleTerms);
   }
   for (let start = 0; start < added.length; start += INSERT_BATCH_SIZE) {
     const batch = added.slice(start, start + INSERT_BATCH_SIZE);

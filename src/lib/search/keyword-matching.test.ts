@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { createTestLibrary } from '../../../test/create-test-library';
-import { listHits, sliceRanges } from '../../../test/search-helpers';
+import { listHits, sliceRanges } from '../../../test/list-search-hits';
 import { seedItem } from '../../../test/seed-item';
 
 async function searchBody(body: string, query: string) {

@@ -4,7 +4,7 @@ import {
   type TestLibrary,
 } from '../../../test/create-test-library';
 import { createDeterministicVector } from '../../../test/fakes/fake-local-ai';
-import { listHits, listHitTitles, sliceRanges } from '../../../test/search-helpers';
+import { listHits, listHitTitles, sliceRanges } from '../../../test/list-search-hits';
 import { editItem, seedItem } from '../../../test/seed-item';
 
 import { embedNextChunks, enqueueStaleEmbeddings } from './embed-chunks';

@@ -7,7 +7,7 @@ import {
   runQueuedJobs,
   type TestLibrary,
 } from '../../../test/create-test-library';
-import { listHitTitles } from '../../../test/search-helpers';
+import { listHitTitles } from '../../../test/list-search-hits';
 import { seedItem } from '../../../test/seed-item';
 
 const MEANING = { mode: 'meaning' } as const;

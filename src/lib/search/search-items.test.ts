@@ -3,7 +3,7 @@ import {
   runQueuedJobs,
   type TestLibrary,
 } from '../../../test/create-test-library';
-import { listHits, listHitTitles, sliceRanges } from '../../../test/search-helpers';
+import { listHits, listHitTitles, sliceRanges } from '../../../test/list-search-hits';
 import { seedItem } from '../../../test/seed-item';
 
 import { createLabel, deleteLabel, mergeLabel, renameLabel } from '@/lib/labels/edit-labels';

@@ -3,9 +3,9 @@ import { enqueueStaleEmbeddings } from '@/lib/search/embed-chunks';
 import { api, isCompletedMutation } from '@/store/api';
 import {
   appUnmounted,
+  isBackgroundTransition,
   isLaunchOrForeground,
   libraryChanged,
-  lifecycleChanged,
   selectLifecycleState,
 } from '@/store/lifecycle-slice';
 import { settingsChanged } from '@/store/settings-slice';
@@ -51,9 +51,7 @@ export function startAIListeners(startListening: StartListening): void {
 
   // The platform models refuse requests from the background.
   startListening({
-    predicate: (action) =>
-      appUnmounted.match(action) ||
-      (lifecycleChanged.match(action) && action.payload === 'background'),
+    predicate: (action) => appUnmounted.match(action) || isBackgroundTransition(action),
     effect: (_action, { extra }) => extra.jobQueue.pause(),
   });
 
