@@ -11,6 +11,14 @@ async function createNoteDatabase() {
   return database;
 }
 
+it('stores a null character as a space, since the phones would end the text there', async () => {
+  const database = await createNoteDatabase();
+
+  await database.run('INSERT INTO notes VALUES (?)', ['before\0after']);
+
+  expect(await database.query('SELECT text FROM notes')).toEqual([{ text: 'before after' }]);
+});
+
 describe('runTransaction', () => {
   it('keeps an unrelated statement out of a transaction that rolls back', async () => {
     const database = await createNoteDatabase();

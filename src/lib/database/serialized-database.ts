@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 
+import { replaceNullCharacters } from '@/lib/text/null-characters';
 import { CodedError } from '@/services/coded-error';
 import type { Database, SqlValue } from '@/services/database';
 
@@ -35,7 +36,10 @@ async function runStatement<Result>(statement: () => Promise<Result>): Promise<R
 
 function createExecutor(connection: Database, runner: StatementRunner): SqlExecutor {
   function query<Row>(sql: string, parameters: readonly SqlValue[] = []): Promise<Row[]> {
-    return runner(() => connection.query<Row>(sql, parameters));
+    const values = parameters.map((value) =>
+      typeof value === 'string' ? replaceNullCharacters(value) : value,
+    );
+    return runner(() => connection.query<Row>(sql, values));
   }
   return {
     query,

@@ -30,3 +30,8 @@ export function abbreviateText(text: string, maxLength: number): string {
 export function collapseWhitespace(text: string): string {
   return text.replace(/\s+/g, ' ').trim();
 }
+
+/** Returns true when `text` has only whitespace and invisible characters. */
+export function isBlank(text: string): boolean {
+  return !/[^\s\p{Cc}\p{Cf}]/u.test(text);
+}
