@@ -3,7 +3,7 @@ import { createCitation } from '@/lib/chat/citations';
 import type { Library } from '@/lib/library';
 import { findBestSentence } from '@/lib/search/best-sentence';
 import { markRecordChanged } from '@/lib/sync/record-changes';
-import { countCharacters } from '@/lib/text/length';
+import { countCharacters, isBlank } from '@/lib/text/length';
 import { CodedError } from '@/services/coded-error';
 
 import { readPreviousQuestions } from './follow-up';
@@ -26,7 +26,7 @@ export interface AskRequest {
 }
 
 function validateQuestion(question: string): void {
-  if (!/[^\s\p{C}]/u.test(question)) throw new CodedError('questionEmpty', 'question is blank');
+  if (isBlank(question)) throw new CodedError('questionEmpty', 'question is blank');
   const length = countCharacters(question);
   if (length > MAX_QUESTION_LENGTH) {
     throw new CodedError('questionTooLong', `question length ${length} > ${MAX_QUESTION_LENGTH}`);

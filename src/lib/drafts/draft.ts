@@ -5,7 +5,7 @@ import {
   MAX_SUMMARY_LENGTH,
   MAX_TITLE_LENGTH,
 } from '@/lib/limits';
-import { countCharacters } from '@/lib/text/length';
+import { countCharacters, isBlank } from '@/lib/text/length';
 
 /** The category name that stands for the user's choice of "Uncategorised". */
 export const UNCATEGORISED_NAME = '';
@@ -75,11 +75,12 @@ export function hasUnsavedContent({ itemId, fields, baseFields, pages, clips }: 
 export function validateDraft({ fields, pages, clips }: Draft): DraftErrors {
   const errors: DraftErrors = {};
   if (countCharacters(fields.title.trim()) > MAX_TITLE_LENGTH) errors.title = 'titleTooLong';
-  if (countCharacters(fields.summary.trim()) > MAX_SUMMARY_LENGTH)
+  if (countCharacters(fields.summary.trim()) > MAX_SUMMARY_LENGTH) {
     errors.summary = 'summaryTooLong';
+  }
   if (countCharacters(fields.body) > MAX_BODY_LENGTH) errors.body = 'bodyTooLong';
   if (pages.length > MAX_PAGE_COUNT) errors.body = 'tooManyPages';
-  if (!/[^\s\u200B-\u200D\u2060]/.test(fields.body) && pages.length + clips.length === 0) {
+  if (isBlank(fields.body) && pages.length + clips.length === 0) {
     errors.body = 'itemEmpty';
   }
   return errors;

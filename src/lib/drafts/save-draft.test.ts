@@ -62,6 +62,18 @@ describe('a new item', () => {
     );
   });
 
+  it('takes a title from its body when the typed one is invisible', async () => {
+    const itemId = await seedItem(library, { title: '\u200B\u200E', body: 'Fire drill' });
+    expect((await readItem(itemId)).title).toBe('Fire drill');
+  });
+
+  it('has no null character in its chunks', async () => {
+    await seedItem(library, { body: 'Fire\0drill' });
+    expect(await library.database.query('SELECT text FROM chunks')).toEqual([
+      { text: 'Fire drill' },
+    ]);
+  });
+
   it('is saved once when it is saved twice at the same time', async () => {
     const draftId = await seedDraft(library, { body: 'Text' });
     await Promise.allSettled([

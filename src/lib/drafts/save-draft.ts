@@ -5,7 +5,9 @@ import { readItemContent } from '@/lib/items/read-item';
 import { writeLocalChange } from '@/lib/items/update-item';
 import { ensureLabel } from '@/lib/labels/label-rows';
 import type { Library } from '@/lib/library';
-import { collapseWhitespace } from '@/lib/text/length';
+import { expireResultWithoutCategory } from '@/lib/organise/ai-status';
+import { collapseWhitespace, isBlank } from '@/lib/text/length';
+import { replaceNullCharacters } from '@/lib/text/null-characters';
 import { CodedError } from '@/services/coded-error';
 
 import { deriveTitle } from './derive-title';
@@ -102,10 +104,12 @@ async function writeDraftAsItem(
 
   const content = stored ?? createEmptyContent(draft);
   const changes = getChangedFields(draft.fields, stored ? draft.baseFields : EMPTY_FIELDS);
-  const body = changes.body ?? content.body;
+  // Chunks reach SQLite inside JSON, where the database cannot replace the character itself.
+  const body = replaceNullCharacters(changes.body ?? content.body);
   const typedTitle = collapseWhitespace(changes.title ?? content.title);
-  const title = typedTitle || (deriveTitle(body) ?? fallbackTitle);
+  const title = isBlank(typedTitle) ? (deriveTitle(body) ?? fallbackTitle) : typedTitle;
   const edits = await applyEdits(transaction, content, changes, currentTime);
+  if (changes.categoryName === null) await expireResultWithoutCategory(transaction, content);
   await writeLocalChange(transaction, { ...content, title, body, edits }, currentTime);
   return content.id;
 }

@@ -1,5 +1,5 @@
 import { hashText } from '@/lib/identifiers';
-import { collapseWhitespace, truncateText } from '@/lib/text/length';
+import { collapseWhitespace, isBlank, truncateText } from '@/lib/text/length';
 
 import type { ItemContent } from './item-content';
 
@@ -24,7 +24,7 @@ export function getPageTextMissingFromBody({ body, pages }: Omit<ItemText, 'titl
 }
 
 export function hasText({ body, pages }: Omit<ItemText, 'title'>): boolean {
-  return /\S/.test(body) || pages.some((page) => /\S/.test(page.ocrText));
+  return !isBlank(body) || pages.some((page) => !isBlank(page.ocrText));
 }
 
 /** Returns the title, the body and the scanned text once, cut to 6,000 characters. */
@@ -39,7 +39,9 @@ export function getOrganiseInputHash(item: ItemText): string {
 
 /** Returns the start of the body, without a first line or sentence that repeats the title. */
 export function createPreview({ title, body }: Omit<ItemText, 'pages'>): string {
-  const start = collapseWhitespace(truncateText(body, MAX_PREVIEW_LENGTH + title.length));
+  const start = collapseWhitespace(
+    truncateText(body.trimStart(), MAX_PREVIEW_LENGTH + title.length),
+  );
   const remainder = start.slice(title.length);
   const repeatsTitle = start.startsWith(title) && /^([\s.!?。]|$)/.test(remainder);
   return truncateText(

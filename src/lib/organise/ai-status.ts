@@ -1,8 +1,10 @@
 import type { SqlExecutor } from '@/lib/database/serialized-database';
+import type { ItemContent } from '@/lib/items/item-content';
 import { hasText } from '@/lib/items/item-text';
 import { readItemContent } from '@/lib/items/read-item';
 import { enqueueJob } from '@/lib/jobs/job-rows';
 import type { Library } from '@/lib/library';
+import { markRecordChanged } from '@/lib/sync/record-changes';
 import { CodedError } from '@/services/coded-error';
 
 /** Derives `ai_status` from the item's organise job, its edits and the availability of AI. */
@@ -46,4 +48,20 @@ export function requestOrganising(library: Library, itemId: string): Promise<voi
     });
     await updateAIStatus(transaction, itemId);
   });
+}
+
+/**
+ * A result has no category if the user had set one. Clearing its `inputHash` makes the next write
+ * of the item queue it again, so that AI can fill a category that the user hands back.
+ */
+export async function expireResultWithoutCategory(
+  transaction: SqlExecutor,
+  { id, updatedAt }: ItemContent,
+): Promise<void> {
+  const expiredRow = await transaction.queryFirst(
+    `UPDATE ai_results SET result = json_set(result, '$.inputHash', '')
+     WHERE item_id = ? AND result ->> 'category' IS NULL RETURNING 1`,
+    [id],
+  );
+  if (expiredRow) await markRecordChanged(transaction, 'aiResult', id, updatedAt);
 }

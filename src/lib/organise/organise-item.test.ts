@@ -151,6 +151,13 @@ describe('user edits', () => {
     expect((await readFields(itemId)).summary).toBe('My summary');
   });
 
+  it('let AI choose the category once the user clears it', async () => {
+    const { itemId } = await organiseItem({ categoryName: 'Mine' });
+    await editItem(library, itemId, { categoryName: null });
+    await runQueuedJobs(library);
+    expect((await readFields(itemId)).category).toBe(FIXED_ORGANISE_OUTPUT.category);
+  });
+
   it('are replaced by a confirmed re-run', async () => {
     const { itemId } = await organiseItem({ summary: 'My summary', tagNames: ['mine'] });
     await requestOrganising(library, itemId);
