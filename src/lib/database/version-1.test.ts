@@ -5,6 +5,7 @@ import { readThreadPage } from '@/lib/chat/read-thread';
 import { listDrafts } from '@/lib/drafts/list-drafts';
 import { readItemDetail } from '@/lib/items/item-detail';
 import { listRecentItems } from '@/lib/items/list-items';
+import { findLabelByName } from '@/lib/labels/label-rows';
 import { readWorkProfile } from '@/lib/profile/work-profile';
 import { searchItems } from '@/lib/search/search-items';
 
@@ -85,6 +86,15 @@ describe('a version 1 database', () => {
     library = await createTestLibrary({ database: createSqliteDatabase(connection) });
 
     expect(await searchTitles('hotels')).toEqual(['Expense policy']);
+  });
+
+  it('finds a label that has a curly apostrophe', async () => {
+    const connection = new Sqlite(readFileSync(FIXTURE_PATH));
+    connection.exec(`UPDATE tags SET name = 'o’clock', name_key = 'o’clock' WHERE name = 'travel'`);
+
+    library = await createTestLibrary({ database: createSqliteDatabase(connection) });
+
+    expect(await findLabelByName(library.database, 'tag', 'o’clock')).not.toBeNull();
   });
 
   it('accepts an edit', async () => {

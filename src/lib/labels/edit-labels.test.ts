@@ -3,6 +3,7 @@ import { readItemDetail } from '@/lib/items/item-detail';
 import { createTestLibrary } from '../../../test/create-test-library';
 import { seedItem } from '../../../test/seed-item';
 import { createLabel, deleteLabel, mergeLabel, renameLabel } from './edit-labels';
+import { filterLabelsByName } from './label-names';
 import { findLabelByName, insertLabelIfMissing } from './label-rows';
 import { countUncategorisedItems, listLabelCounts, listLabels } from './list-labels';
 
@@ -31,9 +32,12 @@ it.each([
   await expect(createLabel(library, kind, name)).rejects.toMatchObject({ code });
 });
 
-it('refuses a name that differs from an existing one only in width and case', async () => {
-  await createLabel(library, 'category', 'USB');
-  await expect(createLabel(library, 'category', 'ｕｓｂ')).rejects.toMatchObject({
+it.each([
+  ['ｕｓｂ', 'USB'],
+  ['Manager’s notes', "Manager's notes"],
+])('refuses the name %j when %j exists', async (name, existingName) => {
+  await createLabel(library, 'category', existingName);
+  await expect(createLabel(library, 'category', name)).rejects.toMatchObject({
     code: 'labelNameTaken',
   });
 });
@@ -108,6 +112,21 @@ it('starts a category empty when it takes the name of a deleted one', async () =
   await deleteLabel(library, 'category', await findId('category', 'Minutes'));
   await createLabel(library, 'category', 'Minutes');
   expect(await readCounts('category')).toEqual({ Minutes: 0 });
+});
+
+it('deletes a category whose name arrived under a second id', async () => {
+  await createLabel(library, 'category', 'Minutes');
+  const duplicate = { id: 'second-id', name: 'Minutes', isCreatedByAI: false };
+  await insertLabelIfMissing(library.database, 'category', duplicate);
+
+  await deleteLabel(library, 'category', await findId('category', 'Minutes'));
+
+  expect(await readCounts('category')).toEqual({});
+});
+
+it('filters names without regard to accents', () => {
+  const labels = [{ name: 'Études' }, { name: 'Travel' }];
+  expect(filterLabelsByName(labels, 'etu')).toEqual([{ name: 'Études' }]);
 });
 
 it('follows a merge that arrived before its target', async () => {

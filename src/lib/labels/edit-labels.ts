@@ -14,6 +14,7 @@ function parseLabelName(kind: LabelKind, input: string): string {
   return name;
 }
 
+/** Sync and restore can leave several active rows with one name. They show as one, and go as one. */
 async function recordMerge(
   transaction: SqlExecutor,
   kind: LabelKind,
@@ -21,8 +22,14 @@ async function recordMerge(
   targetId: string | null,
   currentTime: number,
 ): Promise<void> {
-  await retireLabel(transaction, kind, id, targetId);
-  await markRecordChanged(transaction, `${kind}Merge`, id, currentTime);
+  const rows = await transaction.query<{ id: string }>(
+    `SELECT id FROM ${LABEL_TABLES[kind]} WHERE id = ? OR (resolved_id = ? AND NOT is_retired)`,
+    [id, id],
+  );
+  for (const row of rows) {
+    await retireLabel(transaction, kind, row.id, targetId);
+    await markRecordChanged(transaction, `${kind}Merge`, row.id, currentTime);
+  }
 }
 
 export function createLabel(library: Library, kind: LabelKind, input: string): Promise<Label> {

@@ -1,4 +1,5 @@
 import { MAX_LABEL_LENGTH } from '@/lib/limits';
+import { foldText } from '@/lib/search/fold-text';
 import { collapseWhitespace, countCharacters } from '@/lib/text/length';
 
 import type { LabelKind } from './label';
@@ -18,7 +19,8 @@ export function normalizeLabelName(kind: LabelKind, input: string): string {
 export function getLabelKey(name: string): string {
   // Upper-casing first folds ß to ss and final sigma to sigma.
   const foldedName = name.normalize('NFKC').toUpperCase().toLowerCase();
-  return foldedName.replace(/^#+|[\s\u2010-\u2015-]/g, '');
+  // iOS types a curly apostrophe where the model and other keyboards write a straight one.
+  return foldedName.replace(/^#+|[\s\u2010-\u2015-]/g, '').replaceAll('’', "'");
 }
 
 /** Checks a name that `normalizeLabelName` returned. */
@@ -34,12 +36,14 @@ export function formatLabelName(kind: LabelKind, name: string): string {
   return kind === 'tag' ? `#${name}` : name;
 }
 
+/** Ignores accents too, as search does. */
 export function filterLabelsByName<Named extends { name: string }>(
   labels: readonly Named[],
   input: string,
 ): readonly Named[] {
-  const key = getLabelKey(input.trim());
-  return key === '' ? labels : labels.filter((label) => getLabelKey(label.name).includes(key));
+  const key = foldText(getLabelKey(input.trim()));
+  if (key === '') return labels;
+  return labels.filter((label) => foldText(getLabelKey(label.name)).includes(key));
 }
 
 /** Keeps the first spelling of each name, and drops names that are empty. */
