@@ -73,7 +73,8 @@ function sortCandidates(
 ): Candidate[] {
   const cosines = candidates.flatMap(({ cosine }) => cosine ?? []);
   const scaleCosine = createScale(Math.min(...cosines), Math.max(...cosines));
-  const scaleChunkScore = createScale(0, Math.max(...candidates.map((c) => c.chunkScore ?? 0)));
+  const chunkScores = candidates.map(({ chunkScore }) => chunkScore ?? 0);
+  const scaleChunkScore = createScale(0, Math.max(...chunkScores));
   const scaleItemScore = createScale(0, Math.max(...itemScores.values()));
 
   function getScore({ itemRowId, chunkScore, cosine }: Candidate): number {

@@ -116,3 +116,40 @@ it('reports a model that has become unavailable', async () => {
   await runQueue();
   expect(listener.onModelUnavailable).toHaveBeenCalledTimes(1);
 });
+
+describe('an item whose embedder is not on the device', () => {
+  let prepareEmbedder;
+
+  beforeEach(() => {
+    jest.useFakeTimers();
+    library.localAI.embedderInfo.isReady = false;
+    prepareEmbedder = jest.spyOn(library.localAI, 'prepareEmbedder');
+  });
+
+  it('is embedded once the queue has downloaded the embedder', async () => {
+    await seedItems(['Item']);
+
+    await runQueue();
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(await library.database.query('SELECT 1 FROM chunk_vectors')).toHaveLength(1);
+  });
+
+  it('does not delay other jobs during the download', async () => {
+    prepareEmbedder.mockReturnValue(new Promise(() => {}));
+    await seedItems(['Second', 'First']);
+
+    await runQueue();
+
+    expect(organisedTitles).toEqual(['First', 'Second']);
+  });
+
+  it('shares one download request with the other items of its language', async () => {
+    prepareEmbedder.mockRejectedValue(new Error('offline'));
+    await seedItems(['Second', 'First']);
+
+    await runQueue();
+
+    expect(prepareEmbedder.mock.calls).toEqual([['en']]);
+  });
+});

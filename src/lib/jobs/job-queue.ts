@@ -1,6 +1,6 @@
 import type { Library } from '@/lib/library';
 import { runOrganiseJob } from '@/lib/organise/organise-item';
-import { embedNextChunks } from '@/lib/search/embed-chunks';
+import { downloadEmbedder, embedNextChunks } from '@/lib/search/embed-chunks';
 import { getErrorCode } from '@/services/coded-error';
 
 import { completeJob, readNextJob, type Job } from './job-rows';
@@ -23,6 +23,7 @@ export class JobQueue {
   private activeRun: Promise<void> | null = null;
   private retryTimer: ReturnType<typeof setTimeout> | null = null;
   private retryDelayMs = FIRST_RETRY_DELAY_MS;
+  private readonly requestedLanguages = new Set<string>();
 
   constructor(
     private readonly library: Library,
@@ -31,6 +32,7 @@ export class JobQueue {
 
   resume(): void {
     this.isPaused = false;
+    this.requestedLanguages.clear();
     this.cancelRetry();
     this.wake();
   }
@@ -86,10 +88,22 @@ export class JobQueue {
 
   private async embedItem(job: Job): Promise<void> {
     // A failed item stays findable by its words, and `enqueueStaleEmbeddings` queues it again.
-    const hasMoreChunks = await embedNextChunks(this.library, job.itemId).catch(() => false);
+    const hasMoreChunks = await embedNextChunks(this.library, job.itemId, (language) =>
+      this.requestEmbedder(language),
+    ).catch(() => false);
     if (hasMoreChunks) return;
     await completeJob(this.library.database, job);
     this.listener.onJobComplete(job);
+  }
+
+  /** Other jobs go on during the download. One that fails is not repeated until `resume`. */
+  private requestEmbedder(language: string): void {
+    if (this.requestedLanguages.has(language)) return;
+    this.requestedLanguages.add(language);
+    downloadEmbedder(this.library, language).then(
+      () => this.wake(),
+      () => undefined,
+    );
   }
 
   private scheduleRetry(): void {

@@ -62,8 +62,15 @@ async function embedBatch(
   return hasMoreSignBits || (chunks.length === BATCH_SIZE && vectors.size > 0);
 }
 
-/** Embeds a small batch of the item's chunks. Returns true while more of them can be embedded. */
-export async function embedNextChunks(library: Library, itemId: string): Promise<boolean> {
+/**
+ * Embeds a small batch of the item's chunks. Returns true while more of them can be embedded.
+ * It skips the chunks whose embedder is not on the device, and reports their language.
+ */
+export async function embedNextChunks(
+  library: Library,
+  itemId: string,
+  onEmbedderMissing?: (language: string) => void,
+): Promise<boolean> {
   const rows = await library.database.query<{ itemRowId: number; language: string }>(
     `SELECT DISTINCT row_id AS itemRowId, language FROM items JOIN chunks ON item_row_id = row_id
      WHERE items.id = ?`,
@@ -71,7 +78,9 @@ export async function embedNextChunks(library: Library, itemId: string): Promise
   );
   for (const { itemRowId, language } of rows) {
     const embedder = await getEmbedder(library, language);
-    if (embedder?.isReady && (await embedBatch(library, itemRowId, embedder))) return true;
+    if (!embedder) continue;
+    if (!embedder.isReady) onEmbedderMissing?.(language);
+    else if (await embedBatch(library, itemRowId, embedder)) return true;
   }
   return false;
 }
@@ -85,6 +94,15 @@ function enqueueItems({ database }: Library, embedder: LanguageEmbedder): Promis
   );
 }
 
+/** Asks the OS for the embedder of `language`, and queues the items that waited for it. */
+export async function downloadEmbedder(library: Library, language: string): Promise<void> {
+  await library.localAI.prepareEmbedder(language);
+  const embedder = await getEmbedder(library, language);
+  // A running job that found the embedder missing ends first, or its end would delete the new one.
+  if (embedder?.isReady)
+    await library.modelMutex.runExclusive(() => enqueueItems(library, embedder));
+}
+
 /** Queues an embed job for each item with a chunk that lacks a vector of the current embedder. */
 export async function enqueueStaleEmbeddings(library: Library): Promise<void> {
   const embedders = await listLibraryEmbedders(library);
@@ -93,8 +111,6 @@ export async function enqueueStaleEmbeddings(library: Library): Promise<void> {
   }
   for (const { language } of embedders.filter(({ isReady }) => !isReady)) {
     // The download fails while offline, and the next foreground asks again.
-    await library.localAI.prepareEmbedder(language).catch(() => undefined);
-    const prepared = await getEmbedder(library, language);
-    if (prepared?.isReady) await enqueueItems(library, prepared);
+    await downloadEmbedder(library, language).catch(() => undefined);
   }
 }

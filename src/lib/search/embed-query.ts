@@ -8,13 +8,15 @@ import { quantizeVector } from './vectors';
 const LATIN_WORD = /[a-z]{2}/i;
 
 /**
- * Embeds `text` once for each ready model that has vectors in the library and can read it, and for
+ * Embeds the query once for each ready model that has vectors in the library and can read it, and for
  * the model of its own language. The caller holds `library.modelMutex`.
  */
 export async function embedQuery(
   { database, localAI }: Library,
-  text: string,
+  typedText: string,
 ): Promise<QueryVector[]> {
+  // A model can read full-width letters and separate accents as other tokens.
+  const text = typedText.normalize('NFKC');
   const storedModels = LATIN_WORD.test(text)
     ? await database.query<{ language: string }>(
         `SELECT language FROM embedding_models

@@ -67,6 +67,17 @@ it('filters before it cuts to 20 chunks', async () => {
   ).toEqual(['Memo']);
 });
 
+it.each(['ｃａｆé ｍｅｎｕ', 'cafe\u0301 menu', 'café\u00A0menu'])(
+  'embeds the query %j as "café menu"',
+  async (text) => {
+    const embed = jest.spyOn(library.localAI, 'embed');
+
+    await listHits(library, text, MEANING);
+
+    expect(embed).toHaveBeenCalledWith('café menu', 'en', 'query');
+  },
+);
+
 it('rejects while the embedder is not ready', async () => {
   setEmbedder('fake-1', false);
 
@@ -123,8 +134,9 @@ describe('embedding', () => {
     expect(await getEmbedderStatus(library)).toEqual({ isReady: true, pendingItemCount: 0 });
   });
 
-  it('prepares a missing embedder, and then embeds what was saved meanwhile', async () => {
+  it('repeats a failed download of the embedder, and then embeds what was saved meanwhile', async () => {
     setEmbedder('fake-1', false);
+    jest.spyOn(library.localAI, 'prepareEmbedder').mockRejectedValueOnce(new Error('offline'));
     await seedItem(library, { title: 'Budget' });
     await runQueuedJobs(library);
     expect((await getEmbedderStatus(library)).isReady).toBe(false);

@@ -11,6 +11,8 @@ export interface Clause {
 /** Double quotes may still be open while the user types. After a digit they mean inches. */
 const QUOTED_TEXT = /(?<!\d)["“”„«「]([^"“”»」]*)(["“”»」]|$)|(?<!\S)'(.+?)(')(?!\S)/gs;
 
+const LETTER_WORD = /^\p{L}{3,}$/u;
+
 function createClause(words: readonly Word[], isExact: boolean): Clause {
   const readings: Token[][] = [
     words.flatMap((word) => word.tokens),
@@ -31,12 +33,21 @@ function createClause(words: readonly Word[], isExact: boolean): Clause {
   };
 }
 
-/** Words that touch, such as `3階`, form one clause. */
+function isLetterWord({ isUnspaced, tokens }: Word): boolean {
+  return !isUnspaced && tokens.length === 1 && LETTER_WORD.test(tokens[0]?.term ?? '');
+}
+
+/**
+ * Words that touch, such as `3階`, form one clause. A word of letters stays apart, so that
+ * `wifiパスワード` finds `Wi-Fi` and `wifi のパスワード`.
+ */
 function createWordClauses(foldedText: string): Clause[] {
   const groups: Word[][] = [];
   for (const word of splitWords(foldedText)) {
     const group = groups.at(-1);
-    if (group?.at(-1)?.end === word.start) group.push(word);
+    const previous = group?.at(-1);
+    const isJoined = previous?.end === word.start && ![previous, word].some(isLetterWord);
+    if (group && isJoined) group.push(word);
     else groups.push([word]);
   }
   return groups.map((words) => createClause(words, false));

@@ -98,7 +98,12 @@ export async function updateSignBits(transaction: SqlExecutor, modelId: string):
   return rows.length === SIGN_BITS_BATCH_SIZE;
 }
 
-const cachedIndexes = new WeakMap<SqlExecutor, Map<string, { key: string; index: SignIndex }>>();
+interface CachedIndex {
+  key: string;
+  index: SignIndex;
+}
+
+const cachedIndexes = new WeakMap<SqlExecutor, Map<string, CachedIndex>>();
 
 /** Reads all bits as one value, since a row for each chunk would take seconds to reach JavaScript. */
 async function readSignIndex(executor: SqlExecutor, modelId: string): Promise<SignIndex | null> {
@@ -129,10 +134,10 @@ export async function loadSignIndex(
   modelId: string,
   { revision, vectorCount }: ModelState,
 ): Promise<SignIndex | null> {
-  const indexesByModel = cachedIndexes.get(executor) ?? new Map();
+  const indexesByModel = cachedIndexes.get(executor) ?? new Map<string, CachedIndex>();
   cachedIndexes.set(executor, indexesByModel);
   const key = `${revision}:${vectorCount}`;
-  const cached = cachedIndexes.get(executor)?.get(modelId);
+  const cached = indexesByModel.get(modelId);
   if (cached?.key === key) return cached.index;
   const index = await readSignIndex(executor, modelId);
   if (index) indexesByModel.set(modelId, { key, index });
