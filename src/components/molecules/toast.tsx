@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/atoms/app-text';
@@ -8,30 +9,42 @@ import { FLOATING_SHADOW, GUTTER, RADII, SPACING } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useTheme } from '@/hooks/use-theme';
 
-/** Sits below the header, where neither the keyboard nor a floating control can cover it. */
+/** Clears the tallest stack of bottom controls: Home's tab bar, banner and capture bar. */
+const BOTTOM_CLEARANCE = 180;
+/** Clears a button or the composer above the keyboard. */
+const KEYBOARD_CLEARANCE = 80;
+
 export function Toast({ message }: { message: string }): ReactElement {
   const { colors } = useTheme();
-  const top = useSafeAreaInsets().top + 60;
+  const bottom = useSafeAreaInsets().bottom + BOTTOM_CLEARANCE;
   useAnnouncement(message);
 
   return (
-    <FadeIn role="alert" style={[styles.toast, { top, backgroundColor: colors.primary }]}>
-      <AppText variant="label" color="onPrimary" isCentered>
-        {message}
-      </AppText>
-    </FadeIn>
+    <KeyboardStickyView
+      offset={{ opened: bottom - KEYBOARD_CLEARANCE }}
+      style={[styles.container, { bottom }]}
+    >
+      <FadeIn role="alert" style={[styles.toast, { backgroundColor: colors.primary }]}>
+        <AppText variant="label" color="onPrimary" isCentered>
+          {message}
+        </AppText>
+      </FadeIn>
+    </KeyboardStickyView>
   );
 }
 
 const styles = StyleSheet.create({
-  toast: {
+  container: {
     position: 'absolute',
-    alignSelf: 'center',
-    maxWidth: '90%',
-    paddingHorizontal: GUTTER,
+    left: GUTTER,
+    right: GUTTER,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  toast: {
+    paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
     borderRadius: RADII.card,
     boxShadow: FLOATING_SHADOW,
-    pointerEvents: 'none',
   },
 });
