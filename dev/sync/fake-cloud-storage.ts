@@ -3,7 +3,8 @@ import { CodedError } from '@/services/coded-error';
 
 const MAX_OBJECT_BYTE_COUNT = 4 * 2 ** 20;
 
-export const CLOUD_CONDITIONS = ['online', 'offline', 'full', 'unavailable'] as const;
+/** `uploading` is `online` with writes that the provider has accepted and not yet uploaded. */
+export const CLOUD_CONDITIONS = ['online', 'offline', 'full', 'unavailable', 'uploading'] as const;
 export const CLOUD_ACCOUNTS = ['first', 'second', 'none'] as const;
 
 type MaybePromise<Value> = Value | Promise<Value>;
@@ -53,6 +54,10 @@ export class FakeCloudStorage implements CloudStorage {
 
   async deleteObject(name: string): Promise<void> {
     await this.backend.delete(this.getAccountPrefix() + name);
+  }
+
+  async hasPendingUploads(): Promise<boolean> {
+    return this.condition === 'uploading';
   }
 
   /** Throws what a request would, when it cannot reach the account. */
