@@ -7,6 +7,7 @@ import { Card } from '@/components/atoms/card';
 import { IconTile } from '@/components/atoms/icon-tile';
 import { ProgressBar } from '@/components/atoms/progress-bar';
 import { SPACING } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 
 interface FileCardProps {
   title: string;
@@ -25,13 +26,14 @@ export function FileCard({
   children,
 }: FileCardProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
 
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
-        <IconTile icon="archive" />
+        {!isLargeText && <IconTile icon="archive" />}
         <View style={styles.text}>
-          <AppText variant="rowTitle" numberOfLines={3}>
+          <AppText variant="rowTitle" numberOfLines={isLargeText ? 6 : 3}>
             {title}
           </AppText>
           <AppText variant="mono">{details}</AppText>

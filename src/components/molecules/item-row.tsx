@@ -69,7 +69,7 @@ export function ItemRow({
           />
         )}
         <View style={[styles.line, styles.footer]}>
-          {badge}
+          <View style={[styles.badge, isLargeText && styles.wrappingBadge]}>{badge}</View>
           <AppText variant="mono">{metadata}</AppText>
         </View>
       </View>
@@ -87,5 +87,8 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
   },
   title: { flex: 1 },
+  // A long badge is truncated down to this basis before the metadata wraps below it.
+  badge: { flexDirection: 'row', flexBasis: 72, flexGrow: 1, flexShrink: 1 },
+  wrappingBadge: { flexBasis: 'auto' },
   footer: { flexWrap: 'wrap', rowGap: SPACING.xs, paddingTop: SPACING.xs },
 });

@@ -5,12 +5,13 @@ import { AppText } from '@/components/atoms/app-text';
 import { Icon, type IconName } from '@/components/atoms/icon';
 import { Touchable } from '@/components/atoms/touchable';
 import { SPACING } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 
 interface ListRowProps {
   title: string;
   subtitle?: string;
   icon?: IconName;
-  /** A value or a marker before the chevron. */
+  /** A value or a marker before the chevron, or below the title at large text. */
   value?: ReactNode;
   /** A control of its own, such as a `Toggle`. It replaces the chevron. */
   control?: ReactNode;
@@ -36,6 +37,9 @@ export function ListRow({
   hasChevron = Boolean(onPress) && !control && !isDestructive && isSelected === undefined,
 }: ListRowProps): ReactElement {
   const color = isDestructive ? 'danger' : 'textPrimary';
+  const isLargeText = useIsLargeText();
+  const valueView =
+    typeof value === 'string' ? <AppText variant="secondary">{value}</AppText> : value;
   const content = (
     <>
       {icon && <Icon name={icon} color={color} />}
@@ -44,8 +48,9 @@ export function ListRow({
           {title}
         </AppText>
         {subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null}
+        {isLargeText && <View style={styles.valueBelow}>{valueView}</View>}
       </View>
-      {typeof value === 'string' ? <AppText variant="secondary">{value}</AppText> : value}
+      {!isLargeText && valueView}
       {isSelected && <Icon name="check" size={20} />}
       {hasChevron && <Icon name="chevronRight" size={18} color="textSecondary" />}
     </>
@@ -82,4 +87,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   text: { flex: 1 },
+  valueBelow: { flexDirection: 'row' },
 });

@@ -4,6 +4,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GUTTER, SPACING } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useTheme } from '@/hooks/use-theme';
 
 interface ScreenBodyProps {
@@ -18,17 +19,22 @@ export function ScreenBody({ children, footer, contentStyle }: ScreenBodyProps):
   const { colors } = useTheme();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.lg);
   const [footerHeight, setFooterHeight] = useState(0);
+  // At large text a footer can be taller than the screen, so it scrolls with the content.
+  const isFooterPinned = !useIsLargeText() && Boolean(footer);
 
   return (
     <View style={styles.fill}>
       <KeyboardAwareScrollView
-        bottomOffset={(footer ? footerHeight : 0) + SPACING.lg}
+        bottomOffset={(isFooterPinned ? footerHeight : 0) + SPACING.lg}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, !footer && { paddingBottom }, contentStyle]}
+        contentContainerStyle={[styles.scroll, !isFooterPinned && { paddingBottom }]}
       >
-        {children}
+        <View style={[styles.content, contentStyle]}>{children}</View>
+        {!isFooterPinned && footer && (
+          <View style={[styles.footer, styles.inlineFooter]}>{footer}</View>
+        )}
       </KeyboardAwareScrollView>
-      {footer && (
+      {isFooterPinned && (
         <KeyboardStickyView
           // The keyboard covers the home bar, so the padding for it goes behind the keyboard.
           offset={{ opened: paddingBottom - SPACING.sm }}
@@ -44,12 +50,8 @@ export function ScreenBody({ children, footer, contentStyle }: ScreenBodyProps):
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  content: {
-    flexGrow: 1,
-    gap: SPACING.md,
-    paddingHorizontal: GUTTER,
-    paddingTop: SPACING.xs,
-    paddingBottom: SPACING.lg,
-  },
+  scroll: { flexGrow: 1, paddingBottom: SPACING.lg },
+  content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: GUTTER, paddingTop: SPACING.xs },
   footer: { gap: SPACING.sm, paddingHorizontal: GUTTER, paddingTop: SPACING.sm },
+  inlineFooter: { paddingTop: SPACING.xxl },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/atoms/app-text';
@@ -10,6 +10,8 @@ import { FieldError } from './field-error';
 
 interface TextFieldProps extends AppTextInputProps {
   error?: string | null;
+  /** Shown after the label. */
+  marker?: ReactNode;
   /** Shown opposite the label, such as a character count. */
   hint?: string;
   /** Pass `background` inside a sheet or a card, which are `surface` themselves. */
@@ -18,6 +20,7 @@ interface TextFieldProps extends AppTextInputProps {
 
 export function TextField({
   error,
+  marker,
   hint,
   background = 'surface',
   style,
@@ -31,7 +34,12 @@ export function TextField({
         <AppText aria-hidden variant="overline">
           {props.label}
         </AppText>
-        {hint && <AppText variant="mono">{hint}</AppText>}
+        {marker}
+        {hint && (
+          <AppText variant="mono" style={styles.hint}>
+            {hint}
+          </AppText>
+        )}
       </View>
       <AppTextInput
         style={[
@@ -52,10 +60,12 @@ const styles = StyleSheet.create({
     minHeight: 26,
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
+    flexWrap: 'wrap',
+    columnGap: SPACING.sm,
     paddingHorizontal: SPACING.xs,
     paddingBottom: SPACING.xs,
   },
+  hint: { marginLeft: 'auto' },
   input: {
     minHeight: 52,
     paddingHorizontal: SPACING.lg,
