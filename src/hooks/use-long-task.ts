@@ -35,7 +35,9 @@ export function useLongTask(): LongTask {
       setError(null);
       setProgress(0);
 
-      await task({ signal: controller.signal, onProgress: setProgress }).catch((cause: unknown) => {
+      // Rounding to whole percentages limits a task to 100 renders.
+      const onProgress = (value: number): void => setProgress(Math.floor(value * 100) / 100);
+      await task({ signal: controller.signal, onProgress }).catch((cause: unknown) => {
         if (getErrorCode(cause) !== 'cancelled') setError(cause);
       });
 

@@ -34,6 +34,7 @@ export function ProgressBar({
         progress={progress ?? 0}
         indeterminate={progress === null && isAnimated}
         animated={isAnimated}
+        useNativeDriver
         width={null}
         height={4}
         borderWidth={0}
