@@ -15,7 +15,11 @@ export function useAction(): (action: () => Promise<unknown>) => Promise<void> {
   return async (action) => {
     if (isRunning.current) return;
     isRunning.current = true;
-    await action().catch((error: unknown) => showToast(getErrorMessage(error)));
+    try {
+      await action();
+    } catch (error) {
+      showToast(getErrorMessage(error));
+    }
     isRunning.current = false;
   };
 }

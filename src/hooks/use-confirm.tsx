@@ -5,7 +5,7 @@ import { SheetHeader } from '@/components/molecules/sheet-header';
 
 import { useOverlays } from './use-overlays';
 
-interface Confirmation {
+export interface Confirmation {
   title: string;
   message?: string;
   confirmLabel: string;

@@ -40,7 +40,7 @@ export function useLeaveDraft({ draftId, hasContent, prepareToLeave }: LeaveDraf
         {isStored && <Button label={t('drafts.keep')} onPress={() => close('keep')} />}
         <Button
           label={t('drafts.discard')}
-          variant="secondary"
+          variant="secondaryDanger"
           icon="delete"
           onPress={() => close('discard')}
         />

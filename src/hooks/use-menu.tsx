@@ -28,24 +28,26 @@ export function useMenu(): (menu: Menu) => Promise<void> {
 
   return async ({ title, message, options }) => {
     const chosenOption = await openSheet<MenuOption>((close) => (
-      <View>
+      <>
         <SheetHeader title={title} message={message} />
-        {options.map(
-          (option) =>
-            option && (
-              <ListRow
-                key={option.label}
-                title={option.label}
-                subtitle={option.description}
-                icon={option.icon}
-                isSelected={option.isSelected}
-                isDestructive={option.isDestructive}
-                hasChevron={false}
-                onPress={() => close(option)}
-              />
-            ),
-        )}
-      </View>
+        <View>
+          {options.map(
+            (option) =>
+              option && (
+                <ListRow
+                  key={option.label}
+                  title={option.label}
+                  subtitle={option.description}
+                  icon={option.icon}
+                  isSelected={option.isSelected}
+                  isDestructive={option.isDestructive}
+                  hasChevron={false}
+                  onPress={() => close(option)}
+                />
+              ),
+          )}
+        </View>
+      </>
     ));
     await chosenOption?.onSelect();
   };

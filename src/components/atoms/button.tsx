@@ -12,6 +12,7 @@ const VARIANTS = {
   primary: { background: 'primary', foreground: 'onPrimary' },
   secondary: { background: 'surfaceRecessed', foreground: 'textPrimary' },
   danger: { background: 'danger', foreground: 'onPrimary' },
+  secondaryDanger: { background: 'surfaceRecessed', foreground: 'danger' },
   plain: { background: null, foreground: 'textSecondary' },
 } satisfies Record<string, { background: ColorName | null; foreground: ColorName }>;
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/atoms/button';
 import { SheetHeader } from '@/components/molecules/sheet-header';
 import { TextField } from '@/components/molecules/text-field';
+import { useAction } from '@/hooks/use-action';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import type { LabelKind } from '@/lib/labels/label';
 import { normalizeLabelName, validateLabelName } from '@/lib/labels/label-names';
@@ -36,6 +37,7 @@ export function LabelNameForm({
   renderSuggestions,
 }: LabelNameFormProps): ReactElement {
   const { t } = useTranslation();
+  const runAction = useAction();
   const getErrorMessage = useErrorMessage();
   const [input, setInput] = useState(initialName);
   const [submitError, setSubmitError] = useState<string | null>(null);
@@ -65,21 +67,25 @@ export function LabelNameForm({
       <TextField
         label={t(`labels.${kind}.name`)}
         background="background"
+        placeholder={acceptsSeveral ? t('labels.severalPlaceholder') : undefined}
         value={input}
         onChangeText={(text) => {
           setInput(text);
           setSubmitError(null);
         }}
-        hint={`${countCharacters(otherNames.at(-1) ?? firstName)}/${maxLength}`}
+        hint={t('common.characterCount', {
+          length: countCharacters(otherNames.at(-1) ?? firstName),
+          maxLength,
+        })}
         error={errorCode === 'labelNameTooLong' ? validationError : submitError}
         autoFocus
         autoCapitalize={kind === 'tag' ? 'none' : 'sentences'}
         returnKeyType="done"
         submitBehavior="submit"
-        onSubmitEditing={submitNames}
+        onSubmitEditing={() => runAction(submitNames)}
       />
       {renderSuggestions?.(input)}
-      <Button label={submitLabel} onPress={submitNames} />
+      <Button label={submitLabel} onPress={() => runAction(submitNames)} />
     </>
   );
 }
