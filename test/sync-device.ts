@@ -76,6 +76,6 @@ export async function createDevicePair() {
 }
 
 /** Returns the paths of the record (`r`) or media (`m`) objects. */
-export function listPaths(cloud: MemoryCloud, type: 'r' | 'm'): string[] {
+export function listObjectPaths(cloud: MemoryCloud, type: 'r' | 'm'): string[] {
   return [...cloud.keys()].filter((path) => path.includes(`-${type}`));
 }

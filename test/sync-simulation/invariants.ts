@@ -4,8 +4,8 @@ import { getMediaPaths } from '@/lib/items/item-content';
 import { deriveMediaObjectId, parseSegmentName } from '@/lib/sync/object-names';
 
 import { readSyncedContent } from '../sync-device';
-import { PLAINTEXT_PREFIX, readTokens } from './ledger';
-import type { SimulatedDevice, World } from './simulated-device';
+import type { SimulatedDevice, Simulation } from './simulated-device';
+import { PLAINTEXT_PREFIX, readTokens } from './test-oracle';
 
 export async function assertConvergence(devices: readonly SimulatedDevice[]): Promise<void> {
   const contents = await Promise.all(devices.map((device) => readSyncedContent(device.library)));
@@ -20,42 +20,48 @@ export async function assertConvergence(devices: readonly SimulatedDevice[]): Pr
   }
 }
 
-export async function assertNothingLost({ ledger }: World, device: SimulatedDevice): Promise<void> {
+export async function assertNothingLost(
+  { oracle }: Simulation,
+  device: SimulatedDevice,
+): Promise<void> {
   const tokens = new Set([...(await readTokens(device.library.database)).values()].flat());
-  const lostTokens = ledger.getExpectedTokens().filter((token) => !tokens.has(token));
+  const lostTokens = oracle.getExpectedTokens().filter((token) => !tokens.has(token));
   assert(lostTokens.length === 0, `Lost text or media: ${lostTokens.join(', ')}`);
 }
 
-export async function assertMediaIntact({ ledger }: World, device: SimulatedDevice): Promise<void> {
+export async function assertMediaIntact(
+  { oracle }: Simulation,
+  device: SimulatedDevice,
+): Promise<void> {
   const tokens = [...(await readTokens(device.library.database)).values()].flat();
   for (const path of tokens.filter((token) => token.startsWith('media/'))) {
     const bytes = device.fileStore.files.get(path);
     assert(bytes, `Lost media file: ${path}`);
     assert(
-      Buffer.compare(bytes, ledger.mediaFiles.get(path)!) === 0,
+      Buffer.compare(bytes, oracle.mediaFiles.get(path)!) === 0,
       `Changed media file: ${path}`,
     );
   }
 }
 
 export async function assertNothingRevived(
-  { ledger }: World,
+  { oracle }: Simulation,
   device: SimulatedDevice,
 ): Promise<void> {
   const ids = [...(await readTokens(device.library.database)).keys()];
   const revivedIds = ids.filter(
-    (id) => ledger.deletedIds.has(id) && !ledger.restoredMessageIds.has(id),
+    (id) => oracle.deletedIds.has(id) && !oracle.restoredMessageIds.has(id),
   );
   assert(revivedIds.length === 0, `Revived deleted ids: ${revivedIds.join(', ')}`);
 }
 
 /** Such a copy would duplicate an item, or bring a deleted one back under another id. */
 export async function assertNoCopyWithoutEdit(
-  { ledger }: World,
+  { oracle }: Simulation,
   device: SimulatedDevice,
 ): Promise<void> {
   const { items } = await readSyncedContent(device.library);
-  const copy = items.find(({ conflictOfId }) => ledger.uneditedIds.has(conflictOfId ?? ''));
+  const copy = items.find(({ conflictOfId }) => oracle.uneditedIds.has(conflictOfId ?? ''));
   assert(!copy, `Conflict copy of an unedited item: ${copy?.conflictOfId}`);
 }
 

@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { formatRecoveryCode } from '@/lib/sync/recovery-code';
 
 import { exportBytes, restoreBytes } from '../export-and-restore';
-import { readSyncedContent } from '../sync-device';
+import { DAY_MS, readSyncedContent } from '../sync-device';
 import {
   assertConvergence,
   assertMediaIntact,
@@ -13,19 +13,18 @@ import {
   assertNothingLost,
   assertNothingRevived,
 } from './invariants';
-import { Ledger } from './ledger';
 import { Random } from './random';
-import { SimulatedDevice, type World } from './simulated-device';
+import { SimulatedDevice, type Simulation } from './simulated-device';
+import { TestOracle } from './test-oracle';
 import { NO_FAULTS, type CloudFaults } from './unreliable-cloud-storage';
 import { createItem, runUserAction } from './user-actions';
 
 const DEVICE_COUNT = 3;
 const STEP_COUNT = 80;
-const MAX_SETTLING_ROUND_COUNT = 8;
-const DAY_MS = 86_400_000;
+const MAX_ROUND_COUNT = 8;
 const CLOCK_OFFSETS_MS = [0, 0, 1, -90_000, 3_600_000, -40 * DAY_MS, 365 * DAY_MS];
 
-type Step = (world: World, devices: SimulatedDevice[]) => Promise<unknown>;
+type Step = (simulation: Simulation, devices: SimulatedDevice[]) => Promise<unknown>;
 
 /** Checks each object as it is written, so that a short-lived one is checked too. */
 class InspectedCloud extends Map<string, Uint8Array> {
@@ -35,7 +34,7 @@ class InspectedCloud extends Map<string, Uint8Array> {
   }
 }
 
-function pickFaults({ random }: World): CloudFaults {
+function pickFaults({ random }: Simulation): CloudFaults {
   if (random.getBoolean(0.5)) return NO_FAULTS;
   return {
     omissionRate: random.pickValue([0, 0.1, 0.5])!,
@@ -43,63 +42,76 @@ function pickFaults({ random }: World): CloudFaults {
   };
 }
 
-function pickDevice({ random }: World, devices: SimulatedDevice[]): SimulatedDevice {
+function pickDevice({ random }: Simulation, devices: SimulatedDevice[]): SimulatedDevice {
   return random.pickValue(devices)!;
 }
 
-function getPresentDevices(world: World, devices: SimulatedDevice[]): SimulatedDevice[] {
-  return devices.filter((device) => device.absentUntil <= world.currentTime);
+function getPresentDevices(simulation: Simulation, devices: SimulatedDevice[]): SimulatedDevice[] {
+  return devices.filter((device) => device.absentUntil <= simulation.currentTime);
 }
 
-function createSyncStep(sync: (world: World, device: SimulatedDevice) => Promise<unknown>): Step {
-  return async (world, devices) => {
-    const device = world.random.pickValue(getPresentDevices(world, devices));
-    if (device) await sync(world, device);
+function createSyncStep(
+  sync: (simulation: Simulation, device: SimulatedDevice) => Promise<unknown>,
+): Step {
+  return async (simulation, devices) => {
+    const device = simulation.random.pickValue(getPresentDevices(simulation, devices));
+    if (device) await sync(simulation, device);
   };
 }
 
 /** Syncs every device without faults until a whole round transfers nothing. */
-async function settleDevices(devices: SimulatedDevice[]): Promise<void> {
-  for (let round = 0; round < MAX_SETTLING_ROUND_COUNT; round += 1) {
-    let isSettled = true;
+async function syncUntilIdle(devices: SimulatedDevice[]): Promise<void> {
+  for (let round = 0; round < MAX_ROUND_COUNT; round += 1) {
+    let isIdle = true;
     for (const device of devices) {
       device.cloudStorage.transferCount = 0;
       const report = await device.sync();
-      isSettled &&= report?.waitingCount === 0 && device.cloudStorage.transferCount === 0;
+      isIdle &&= report?.waitingCount === 0 && device.cloudStorage.transferCount === 0;
     }
-    if (isSettled) return;
+    if (isIdle) return;
   }
-  assert.fail(`Devices did not settle in ${MAX_SETTLING_ROUND_COUNT} rounds`);
+  assert.fail(`Devices still transfer objects after ${MAX_ROUND_COUNT} rounds`);
 }
 
-async function syncWhileEditing(world: World, devices: SimulatedDevice[]): Promise<void> {
+async function syncWhileEditing(simulation: Simulation, devices: SimulatedDevice[]): Promise<void> {
   async function editDevices(): Promise<void> {
     for (let count = 0; count < 3; count += 1)
-      await runUserAction(world, pickDevice(world, devices));
+      await runUserAction(simulation, pickDevice(simulation, devices));
   }
-  const syncs = getPresentDevices(world, devices).map((device) => device.sync(pickFaults(world)));
+  const syncs = getPresentDevices(simulation, devices).map((device) =>
+    device.sync(pickFaults(simulation)),
+  );
   await Promise.all([...syncs, editDevices()]);
 }
 
-async function syncWithFullCloud(world: World, device: SimulatedDevice): Promise<void> {
-  device.cloudStorage.condition = 'full';
-  await device.sync(pickFaults(world));
-  device.cloudStorage.condition = 'online';
+function createCloudConditionStep(condition: 'full' | 'uploading'): Step {
+  return createSyncStep(async (simulation, device) => {
+    device.cloudStorage.condition = condition;
+    await device.sync(pickFaults(simulation));
+    device.cloudStorage.condition = 'online';
+  });
 }
 
-async function startAbsence(world: World, devices: SimulatedDevice[]): Promise<void> {
-  pickDevice(world, devices).absentUntil = world.currentTime + 31 * DAY_MS;
+async function syncWithFullDisk(simulation: Simulation, device: SimulatedDevice): Promise<void> {
+  const { freeBytes } = device.fileStore;
+  device.fileStore.freeBytes = 0;
+  await device.sync(pickFaults(simulation));
+  device.fileStore.freeBytes = freeBytes;
 }
 
-async function changeClock(world: World, devices: SimulatedDevice[]): Promise<void> {
-  pickDevice(world, devices).clockOffsetMs = world.random.pickValue(CLOCK_OFFSETS_MS)!;
+async function startAbsence(simulation: Simulation, devices: SimulatedDevice[]): Promise<void> {
+  pickDevice(simulation, devices).absentUntil = simulation.currentTime + 31 * DAY_MS;
+}
+
+async function changeClock(simulation: Simulation, devices: SimulatedDevice[]): Promise<void> {
+  pickDevice(simulation, devices).clockOffsetMs = simulation.random.pickValue(CLOCK_OFFSETS_MS)!;
 }
 
 /** Replaces a device that has synced everything with an empty one, as after "Delete all data". */
-async function wipeDevice(world: World, devices: SimulatedDevice[]): Promise<void> {
-  await settleDevices(devices);
+async function wipeDevice(simulation: Simulation, devices: SimulatedDevice[]): Promise<void> {
+  await syncUntilIdle(devices);
   devices.shift()!.close();
-  devices.push(await SimulatedDevice.create(world));
+  devices.push(await SimulatedDevice.create(simulation));
 }
 
 async function listMessageIds({ library }: SimulatedDevice): Promise<string[]> {
@@ -107,63 +119,65 @@ async function listMessageIds({ library }: SimulatedDevice): Promise<string[]> {
 }
 
 /** Restores the latest export on any device, however much has changed since it was made. */
-async function exportOrRestore(world: World, devices: SimulatedDevice[]): Promise<void> {
-  const device = pickDevice(world, devices);
-  if (!world.archive || !world.random.getBoolean(0.7)) {
-    world.archive = await exportBytes(device.library);
+async function exportOrRestore(simulation: Simulation, devices: SimulatedDevice[]): Promise<void> {
+  const device = pickDevice(simulation, devices);
+  if (!simulation.archive || !simulation.random.getBoolean(0.7)) {
+    simulation.archive = await exportBytes(device.library);
     return;
   }
   const previousIds = await listMessageIds(device);
-  await restoreBytes(device.getUserLibrary(), world.archive);
+  await restoreBytes(device.getUserLibrary(), simulation.archive);
   for (const id of await listMessageIds(device)) {
-    if (!previousIds.includes(id)) world.ledger.restoredMessageIds.add(id);
+    if (!previousIds.includes(id)) simulation.oracle.restoredMessageIds.add(id);
   }
 }
 
 const WEIGHTED_STEPS: [number, Step][] = [
-  [100, (world, devices) => runUserAction(world, pickDevice(world, devices))],
-  [46, createSyncStep((world, device) => device.sync(pickFaults(world)))],
+  [100, (simulation, devices) => runUserAction(simulation, pickDevice(simulation, devices))],
+  [46, createSyncStep((simulation, device) => device.sync(pickFaults(simulation)))],
   [
     20,
-    createSyncStep((world, device) =>
-      device.syncUntilKilled(pickFaults(world), world.random.getInteger(250)),
+    createSyncStep((simulation, device) =>
+      device.syncUntilKilled(pickFaults(simulation), simulation.random.getInteger(250)),
     ),
   ],
   [12, syncWhileEditing],
-  [3, createSyncStep(syncWithFullCloud)],
+  [3, createCloudConditionStep('full')],
+  [6, createCloudConditionStep('uploading')],
+  [6, createSyncStep(syncWithFullDisk)],
   [6, exportOrRestore],
   [4, startAbsence],
-  [7, async (world) => (world.currentTime += 31 * DAY_MS)],
+  [7, async (simulation) => (simulation.currentTime += 31 * DAY_MS)],
   [6, changeClock],
-  [1, async (world) => world.cloud.clear()],
+  [1, async (simulation) => simulation.cloud.clear()],
   [1, wipeDevice],
 ];
 
-async function runScenario(world: World, devices: SimulatedDevice[]): Promise<void> {
-  while (devices.length < DEVICE_COUNT) devices.push(await SimulatedDevice.create(world));
-  for (const device of devices) await createItem(world, device.getUserLibrary());
-  if (world.random.getBoolean(0.7)) await settleDevices(devices);
+async function runScenario(simulation: Simulation, devices: SimulatedDevice[]): Promise<void> {
+  while (devices.length < DEVICE_COUNT) devices.push(await SimulatedDevice.create(simulation));
+  for (const device of devices) await createItem(simulation, device.getUserLibrary());
+  if (simulation.random.getBoolean(0.7)) await syncUntilIdle(devices);
 
   for (let step = 0; step < STEP_COUNT; step += 1) {
     // Time often stands still, which makes ties.
-    world.currentTime += world.random.pickValue([0, 0, 1, 60_000])!;
-    await world.random.pickWeighted(WEIGHTED_STEPS)(world, devices);
-    for (const device of devices) await assertMediaIntact(world, device);
+    simulation.currentTime += simulation.random.pickValue([0, 0, 1, 60_000])!;
+    await simulation.random.pickWeighted(WEIGHTED_STEPS)(simulation, devices);
+    for (const device of devices) await assertMediaIntact(simulation, device);
   }
-  await settleDevices(devices);
+  await syncUntilIdle(devices);
 
   // A device that joins last has only the cloud to learn from.
-  const newDevice = await SimulatedDevice.create(world);
+  const newDevice = await SimulatedDevice.create(simulation);
   devices.push(newDevice);
   await newDevice.sync();
 
   // Every invariant is checked, because the first violation may only follow from another.
   const results = await Promise.allSettled([
     ...devices.flatMap((device) => [
-      assertNothingRevived(world, device),
-      assertNothingLost(world, device),
-      assertNoCopyWithoutEdit(world, device),
-      assertMediaIntact(world, device),
+      assertNothingRevived(simulation, device),
+      assertNothingLost(simulation, device),
+      assertNoCopyWithoutEdit(simulation, device),
+      assertMediaIntact(simulation, device),
     ]),
     assertConvergence(devices),
     assertNoObsoleteObjects(newDevice),
@@ -176,9 +190,9 @@ async function runScenario(world: World, devices: SimulatedDevice[]): Promise<vo
 /** Runs the scenario that `seed` determines. Returns the violated invariants, or null. */
 export async function simulateSeed(seed: number): Promise<string | null> {
   const random = new Random(seed);
-  const world: World = {
+  const simulation: Simulation = {
     random,
-    ledger: new Ledger(),
+    oracle: new TestOracle(),
     cloud: new InspectedCloud(),
     recoveryCode: formatRecoveryCode(Uint8Array.from({ length: 32 }, () => random.getInteger(256))),
     archive: null,
@@ -186,7 +200,7 @@ export async function simulateSeed(seed: number): Promise<string | null> {
   };
   const devices: SimulatedDevice[] = [];
   try {
-    await runScenario(world, devices);
+    await runScenario(simulation, devices);
     return null;
   } catch (error) {
     return (error as Error).message;

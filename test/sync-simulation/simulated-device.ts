@@ -13,14 +13,16 @@ import { MemoryFileStore } from '../fakes/memory-file-store';
 import { createSqliteDatabase } from '../fakes/sqlite-database';
 import { createSyncServices, type MemoryCloud } from '../fakes/sync-fakes';
 import { runSilentSync } from '../sync-device';
-import type { Ledger } from './ledger';
 import type { Random } from './random';
 import { SimulatedProcess } from './simulated-process';
+import type { TestOracle } from './test-oracle';
 import { NO_FAULTS, UnreliableCloudStorage, type CloudFaults } from './unreliable-cloud-storage';
 
-export interface World {
+const FAULT_ERROR_CODES = ['offline', 'cloudFull', 'diskFull', 'markerMissing'];
+
+export interface Simulation {
   random: Random;
-  ledger: Ledger;
+  oracle: TestOracle;
   cloud: MemoryCloud;
   recoveryCode: string;
   /** The latest export of any device. */
@@ -42,21 +44,21 @@ export class SimulatedDevice {
   private process!: SimulatedProcess;
   private engine!: SyncEngine;
 
-  private constructor(private readonly world: World) {
-    this.cloudStorage = new UnreliableCloudStorage(world.cloud, world.random);
+  private constructor(private readonly simulation: Simulation) {
+    this.cloudStorage = new UnreliableCloudStorage(simulation.cloud, simulation.random);
     this.services = { ...createSyncServices(), cloudStorage: this.cloudStorage };
   }
 
-  static async create(world: World): Promise<SimulatedDevice> {
-    const device = new SimulatedDevice(world);
-    await device.services.keyStore.setKey('current', parseRecoveryCode(world.recoveryCode));
+  static async create(simulation: Simulation): Promise<SimulatedDevice> {
+    const device = new SimulatedDevice(simulation);
+    await device.services.keyStore.setKey('current', parseRecoveryCode(simulation.recoveryCode));
     await device.launchApp();
     return device;
   }
 
-  /** The library as the user's actions reach it, recorded in the ledger. */
+  /** The library as the user's actions reach it, recorded in the oracle. */
   getUserLibrary(): Library {
-    return this.world.ledger.observeLibrary(this.library);
+    return this.simulation.oracle.observeLibrary(this.library);
   }
 
   /** Returns null when a fault ended the sync. */
@@ -66,7 +68,7 @@ export class SimulatedDevice {
       return await runSilentSync(this.engine);
     } catch (error) {
       const errorCode = getErrorCode(error);
-      if (!['offline', 'cloudFull', 'markerMissing'].includes(errorCode)) throw error;
+      if (!FAULT_ERROR_CODES.includes(errorCode)) throw error;
       if (errorCode === 'markerMissing') await this.confirmUpload();
       return null;
     }
@@ -84,7 +86,7 @@ export class SimulatedDevice {
   private async confirmUpload(): Promise<void> {
     this.cloudStorage.faults = NO_FAULTS;
     this.cloudStorage.condition = 'online';
-    await createCloudCopy(this.services, this.world.recoveryCode);
+    await createCloudCopy(this.services, this.simulation.recoveryCode);
   }
 
   private async launchApp(): Promise<void> {
@@ -93,8 +95,8 @@ export class SimulatedDevice {
     this.library = await createTestLibrary({
       database: this.process.attachService(this.database),
       fileStore: this.process.attachService(this.fileStore),
-      createId: () => this.world.random.createId(),
-      getCurrentTime: () => this.world.currentTime + this.clockOffsetMs,
+      createId: () => this.simulation.random.createId(),
+      getCurrentTime: () => this.simulation.currentTime + this.clockOffsetMs,
     });
     const cloudStorage = this.process.attachService(this.cloudStorage);
     this.engine = new SyncEngine(this.library, { ...this.services, cloudStorage });

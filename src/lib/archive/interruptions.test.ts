@@ -10,8 +10,8 @@ import { readLibraryState } from '../../../test/library-state';
 import { seedItem } from '../../../test/seed-item';
 import { SimulatedProcess } from '../../../test/sync-simulation/simulated-process';
 
-/** A phone with an item of its own, and the export of an item that it has deleted. */
-async function createPhone() {
+/** A library with an item of its own, and the export of an item that it has deleted. */
+async function createLibraryWithExport() {
   const storage = { database: createSqliteDatabase(), fileStore: new MemoryFileStore() };
   const library = await createTestLibrary(storage);
   const itemId = await seedItem(library, { pageTexts: ['One', 'Two'], tagNames: ['q3'] });
@@ -22,7 +22,7 @@ async function createPhone() {
 }
 
 it('restores nothing or everything, whichever call the app is killed at', async () => {
-  const { database, fileStore, library, archive, initialState } = await createPhone();
+  const { database, fileStore, library, archive, initialState } = await createLibraryWithExport();
 
   let state = initialState;
   let killCount = 0;
@@ -49,7 +49,7 @@ it('restores nothing or everything, whichever call the app is killed at', async 
 
 describe('a disk that fills during a restore changes nothing', () => {
   it.each(['appendBytes', 'moveFile'] as const)('at the second %s', async (methodName) => {
-    const { fileStore, library, archive, initialState } = await createPhone();
+    const { fileStore, library, archive, initialState } = await createLibraryWithExport();
     jest
       .spyOn(fileStore, methodName)
       .mockImplementationOnce(MemoryFileStore.prototype[methodName].bind(fileStore))
@@ -60,7 +60,7 @@ describe('a disk that fills during a restore changes nothing', () => {
   });
 
   it('when SQLite cannot grow', async () => {
-    const { library, initialState } = await createPhone();
+    const { library, initialState } = await createLibraryWithExport();
     const source = await createTestLibrary();
     await seedItem(source, { body: 'word '.repeat(20_000), pageTexts: ['Page'] });
     const archive = await exportBytes(source);
@@ -72,7 +72,7 @@ describe('a disk that fills during a restore changes nothing', () => {
 });
 
 it('leaves no file when the disk fills during an export', async () => {
-  const { fileStore, library, initialState } = await createPhone();
+  const { fileStore, library, initialState } = await createLibraryWithExport();
   jest.spyOn(fileStore, 'moveFile').mockRejectedValue(new CodedError('diskFull', 'No space'));
 
   await expect(exportBytes(library)).rejects.toMatchObject({ code: 'diskFull' });

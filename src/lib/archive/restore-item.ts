@@ -104,8 +104,8 @@ async function addItem(context: RestoreContext, record: ItemRecord): Promise<Ite
   return 'added';
 }
 
-/** The text is the same, so a later version in the export only fills the fields left open here. */
-async function fillOpenFields(
+/** The text is the same, so a later version in the export only fills the fields that are unset here. */
+async function fillUnsetFields(
   context: RestoreContext,
   record: ItemRecord,
   local: ItemContent,
@@ -157,7 +157,7 @@ export async function restoreItem(
   const record = { ...archivedRecord, content };
 
   const local = await readItemContent(transaction, content.id);
-  if (local && hasSameText(local, content)) return fillOpenFields(context, record, local);
+  if (local && hasSameText(local, content)) return fillUnsetFields(context, record, local);
   const isKnownId = local !== null || content.id !== id;
   if (isKnownId && (await hasCopyWithText(context, content))) return 'existing';
   return local ? keepBothVersions(context, record, local) : addItem(context, record);

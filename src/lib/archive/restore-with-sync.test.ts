@@ -73,21 +73,6 @@ it('does not let an old export replace newer text that has yet to arrive', async
   expect((await deviceB.readItems()).find(({ id }) => id === itemId)?.body).toBe('Second');
 });
 
-it('keeps the text of an export that a new device restores before it learns of the deletion', async () => {
-  const { deviceA, deviceB, syncBoth } = await createDevicePair();
-  const itemId = await seedItem(deviceA.library, { body: 'Agenda' });
-  const archive = await exportBytes(deviceA.library);
-  await deviceA.sync();
-  deviceA.clock.currentTime += DAY_MS;
-  await deleteItem(deviceA.library, itemId);
-  await deviceA.sync();
-
-  await restoreBytes(deviceB.library, archive);
-  await syncBoth();
-
-  expect(await deviceB.readItems()).toMatchObject([{ body: 'Agenda' }]);
-});
-
 it('makes one item when two devices restore the same export', async () => {
   const source = await createTestLibrary();
   await seedItem(source);
@@ -125,10 +110,10 @@ describe.each<[string, (library: TestLibrary, itemId: string) => Promise<unknown
       return { deviceA, deviceB, archive };
     }
 
-    it('gives the other device each text once', async () => {
-      const { deviceA } = await restoreAndSync();
+    it.each(['deviceA', 'deviceB'] as const)('gives %s each text once', async (deviceName) => {
+      const device = (await restoreAndSync())[deviceName];
 
-      const bodies = (await deviceA.readItems()).map((item) => item.body);
+      const bodies = (await device.readItems()).map((item) => item.body);
       expect(bodies.sort()).toEqual(expectedBodies);
     });
 

@@ -56,7 +56,7 @@ export function supersedeRecordsOfDeletedItems({ database }: Library): Promise<v
   );
 }
 
-/** Call it only after a complete push, which has uploaded what replaces these objects. */
+/** Call it only after a complete push has reached the provider with what replaces these objects. */
 export async function deleteSupersededObjects({ library, objects }: SyncRun): Promise<void> {
   const rows = await library.database.query<{ object_id: string }>(
     `SELECT object_id FROM sync_superseded_objects

@@ -203,6 +203,16 @@ describe('two keys', () => {
     expect(await newDevice.readItems()).toHaveLength(2);
   });
 
+  it('keep the objects of the higher key until their replacements are uploaded', async () => {
+    const { cloud, winner, loser } = await createCompetingDevices();
+    await joinCloudCopy(loser.services, winner.recoveryCode);
+    loser.services.cloudStorage.condition = 'uploading';
+
+    await loser.sync();
+
+    expect([...cloud.keys()].filter((path) => path.includes(loser.fingerprint))).toHaveLength(3);
+  });
+
   it('do not accept the code that the paused device already has', async () => {
     const { loser } = await createCompetingDevices();
 

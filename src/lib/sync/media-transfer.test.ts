@@ -3,7 +3,7 @@ import { CodedError } from '@/services/coded-error';
 
 import { seedItem } from '../../../test/seed-item';
 import { spyOnTransfers } from '../../../test/spy-on-transfers';
-import { createDevicePair, listPaths, type SyncDevice } from '../../../test/sync-device';
+import { createDevicePair, listObjectPaths, type SyncDevice } from '../../../test/sync-device';
 import { SEGMENT_BYTE_COUNT } from './object-names';
 
 /** Saves an item whose audio fills three segments, and returns the audio's path and bytes. */
@@ -51,7 +51,7 @@ describe('media', () => {
     const { cloud, deviceA, deviceB } = await createDevicePair();
     const { path, bytes } = await seedLongRecording(deviceA);
     await deviceA.sync();
-    const unfetchedPaths = new Set(listPaths(cloud, 'm'));
+    const unfetchedPaths = new Set(listObjectPaths(cloud, 'm'));
     spyOnTransfers(deviceB).read.mockImplementation(async (name) =>
       unfetchedPaths.delete(`first/${name}`) ? null : cloud.get(`first/${name}`)!,
     );
@@ -82,7 +82,7 @@ describe('media', () => {
     const { cloud, deviceA, deviceB } = await createDevicePair();
     await seedItem(deviceA.library, { pageTexts: ['Page'] });
     await deviceA.sync();
-    cloud.delete(listPaths(cloud, 'm')[0]!);
+    cloud.delete(listObjectPaths(cloud, 'm')[0]!);
 
     expect(await deviceB.sync()).toMatchObject({ waitingCount: 1, hasMissingMedia: true });
     expect(await deviceB.readItems()).toEqual([]);
@@ -92,7 +92,7 @@ describe('media', () => {
     const { cloud, deviceA, deviceB } = await createDevicePair();
     await seedItem(deviceA.library, { pageTexts: ['One', 'Two'] });
     await deviceA.sync();
-    cloud.delete(listPaths(cloud, 'm')[0]!);
+    cloud.delete(listObjectPaths(cloud, 'm')[0]!);
     deviceB.engine.acceptMissingMedia();
     await deviceB.sync();
     expect(await deviceB.readItems()).toHaveLength(1);

@@ -11,7 +11,7 @@ import { spyOnTransfers } from '../../../test/spy-on-transfers';
 import {
   createDevicePair,
   DAY_MS,
-  listPaths,
+  listObjectPaths,
   readSyncedContent,
   type SyncDevice,
 } from '../../../test/sync-device';
@@ -19,7 +19,13 @@ import { openEnvelope } from './envelope';
 import { SEGMENT_BYTE_COUNT } from './object-names';
 import { parseRecoveryCode } from './recovery-code';
 
-const COMPLETE_REPORT = { waitingCount: 0, hasMissingMedia: false, damagedCount: 0, newerCount: 0 };
+const COMPLETE_REPORT = {
+  waitingCount: 0,
+  hasMissingMedia: false,
+  damagedCount: 0,
+  newerCount: 0,
+  isUploading: false,
+};
 
 async function decryptRecords({ services }: SyncDevice, recoveryCode: string) {
   const records = [];
@@ -110,7 +116,7 @@ describe('a sync', () => {
     await deviceA.sync();
     await deviceB.sync();
 
-    expect(listPaths(cloud, 'r')).toHaveLength(3);
+    expect(listObjectPaths(cloud, 'r')).toHaveLength(3);
     expect((await readSyncedContent(deviceB.library)).messages[0]?.text === text).toBe(true);
   });
 
@@ -128,12 +134,48 @@ describe('a sync', () => {
     const { cloud, deviceA, deviceB, syncBoth } = await createDevicePair();
     await seedItem(deviceA.library, { pageTexts: ['Page'] });
     await syncBoth();
-    for (const path of [...listPaths(cloud, 'r'), ...listPaths(cloud, 'm')]) cloud.delete(path);
+    for (const path of [...listObjectPaths(cloud, 'r'), ...listObjectPaths(cloud, 'm')])
+      cloud.delete(path);
 
     await deviceB.sync();
 
     expect(await deviceB.readItems()).toHaveLength(1);
-    expect([listPaths(cloud, 'r').length, listPaths(cloud, 'm').length]).toEqual([1, 1]);
+    expect([listObjectPaths(cloud, 'r').length, listObjectPaths(cloud, 'm').length]).toEqual([
+      1, 1,
+    ]);
+  });
+});
+
+describe('a cloud that has yet to upload an edit', () => {
+  async function syncEdit() {
+    const { cloud, deviceA } = await createDevicePair();
+    const itemId = await seedItem(deviceA.library);
+    await deviceA.sync();
+    const [oldPath] = listObjectPaths(cloud, 'r');
+    await editItem(deviceA.library, itemId, { body: 'Edited' });
+    deviceA.services.cloudStorage.condition = 'uploading';
+    return { deviceA, report: await deviceA.sync(), hasOldRecord: () => cloud.has(oldPath!) };
+  }
+
+  it('is reported', async () => {
+    expect((await syncEdit()).report.isUploading).toBe(true);
+  });
+
+  it('keeps the old record, also through a sync that writes nothing', async () => {
+    const { deviceA, hasOldRecord } = await syncEdit();
+
+    await deviceA.sync();
+
+    expect(hasOldRecord()).toBe(true);
+  });
+
+  it('has the old record deleted after the upload', async () => {
+    const { deviceA, hasOldRecord } = await syncEdit();
+    deviceA.services.cloudStorage.condition = 'online';
+
+    await deviceA.sync();
+
+    expect(hasOldRecord()).toBe(false);
   });
 });
 
@@ -152,7 +194,7 @@ describe('deleted content', () => {
 
     const records = await decryptRecords(deviceA, recoveryCode);
     expect(records.map((record) => record.data.value)).toEqual([null, null, null, null]);
-    expect(listPaths(cloud, 'm')).toEqual([]);
+    expect(listObjectPaths(cloud, 'm')).toEqual([]);
     expect(deviceA.library.fileStore.files.size).toBe(0);
   });
 
@@ -183,7 +225,7 @@ describe('deleted content', () => {
 
     await expect(deviceA.sync()).rejects.toMatchObject({ code: 'cloudFull' });
 
-    expect(listPaths(cloud, 'm')).toEqual([]);
+    expect(listObjectPaths(cloud, 'm')).toEqual([]);
   });
 });
 
@@ -193,7 +235,7 @@ describe.each(['r', 'm'] as const)('a damaged object of type %s', (type) => {
     await seedItem(pair.deviceA.library, { pageTexts: ['One'] });
     await seedItem(pair.deviceA.library, { pageTexts: ['Two'] });
     await pair.deviceA.sync();
-    pair.cloud.get(listPaths(pair.cloud, type)[0]!)!.fill(0, 20);
+    pair.cloud.get(listObjectPaths(pair.cloud, type)[0]!)!.fill(0, 20);
     return pair;
   }
 
@@ -223,5 +265,5 @@ it('reports an object in a newer format and leaves it in the cloud', async () =>
   expect(await deviceA.sync()).toMatchObject({ newerCount: 1, damagedCount: 0 });
   await deviceA.engine.deleteDamagedObjects();
 
-  expect(listPaths(cloud, 'r')).toHaveLength(1);
+  expect(listObjectPaths(cloud, 'r')).toHaveLength(1);
 });

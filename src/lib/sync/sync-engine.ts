@@ -19,7 +19,7 @@ import { getKeyFingerprint } from './recovery-code';
 import type { SyncListener, SyncRun } from './sync-run';
 import { loadSyncDeviceId, type StopReason } from './sync-state';
 
-/** What a completed sync could not bring to this device. */
+/** What a completed sync left unfinished. */
 export interface SyncReport {
   /** Records that a later sync can complete. */
   waitingCount: number;
@@ -28,6 +28,8 @@ export interface SyncReport {
   damagedCount: number;
   /** Objects that a later release of the app wrote. */
   newerCount: number;
+  /** Whether the provider has accepted objects that it has yet to upload. */
+  isUploading: boolean;
 }
 
 function countWaitingRecords({ unreadCount, deferredCount }: PullResult): number {
@@ -53,7 +55,7 @@ export class SyncEngine {
     const listing = await services.cloudStorage.listObjects();
     const problem = await findMarkerProblem(services.cloudStorage, listing, key);
     if (problem) throw new CodedError(problem, `Key ${getKeyFingerprint(key)}: ${problem}`);
-    this.forgetUnlistedSegments(listing);
+    this.evictUnlistedSegments(listing);
 
     const deviceId = await loadSyncDeviceId(library);
     const { acceptsMissingMedia } = this;
@@ -65,12 +67,17 @@ export class SyncEngine {
 
     const previousKey = await this.getPreviousKey(key);
     const previousPull = previousKey && (await pullRecords(createRun(previousKey)));
-    const currentPull = await this.exchangeRecords(createRun(key));
+    const run = createRun(key);
+    const currentPull = await this.exchangeRecords(run);
+    // iCloud uploads later, and not at all while it is full. What is replaced stays until then.
+    const isUploading = await services.cloudStorage.hasPendingUploads();
+    if (!isUploading) await deleteSupersededObjects(run);
+
     const pulls = previousPull ? [previousPull, currentPull] : [currentPull];
     if (pulls.some((pull) => pull.isDiskFull)) {
       throw new CodedError('diskFull', 'A download exceeds the free space');
     }
-    if (previousKey && previousPull && countWaitingRecords(previousPull) === 0) {
+    if (previousKey && previousPull && countWaitingRecords(previousPull) === 0 && !isUploading) {
       await deletePreviousCloudCopy(services, previousKey, listing);
     }
 
@@ -79,6 +86,7 @@ export class SyncEngine {
       hasMissingMedia: pulls.some((pull) => pull.deferredPaths.size > 0),
       damagedCount: this.listUnreadableSegments('objectDamaged').length,
       newerCount: this.listUnreadableSegments('objectTooNew').length,
+      isUploading,
     };
   }
 
@@ -108,7 +116,6 @@ export class SyncEngine {
     // This precedes the push, so that deleting items makes room in a full cloud.
     if (pullResult.unreadCount === 0) await deleteUnusedMedia(run, pullResult.deferredPaths);
     await pushRecords(run);
-    await deleteSupersededObjects(run);
     return pullResult;
   }
 
@@ -123,7 +130,7 @@ export class SyncEngine {
     return names.filter((name) => this.unreadableSegments.get(name) === error);
   }
 
-  private forgetUnlistedSegments(listing: readonly string[]): void {
+  private evictUnlistedSegments(listing: readonly string[]): void {
     const listedNames = new Set(listing);
     for (const name of this.unreadableSegments.keys()) {
       if (!listedNames.has(name)) this.unreadableSegments.delete(name);

@@ -65,8 +65,8 @@ function runSync(signal: AbortSignal): AppThunk<Promise<boolean>> {
       const report = await dispatch(runEngine(signal));
       if (signal.aborted) return false;
       dispatch(syncCompleted(report));
-      dispatch(settingsChanged({ lastSyncAt: library.getCurrentTime() }));
-      return report.waitingCount > 0;
+      if (!report.isUploading) dispatch(settingsChanged({ lastSyncAt: library.getCurrentTime() }));
+      return report.waitingCount > 0 || report.isUploading;
     } catch (error) {
       if (signal.aborted) return false;
       const errorCode = getErrorCode(error);

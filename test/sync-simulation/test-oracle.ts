@@ -28,7 +28,7 @@ async function readUpdateTimes(executor: SqlExecutor): Promise<Map<string, numbe
 }
 
 /** What the users wrote and what they removed on purpose. It knows nothing of sync. */
-export class Ledger {
+export class TestOracle {
   readonly deletedIds = new Set<string>();
   /** The items that were written once: no user has edited or restored them. */
   readonly uneditedIds = new Set<string>();
