@@ -12,12 +12,17 @@ const ESBUILD_TRANSFORM = {
     '<rootDir>/test/esbuild-transformer.js',
 };
 
-function createPlatformProject(platform) {
+const BOTH_PLATFORM_TESTS = [
+  '<rootDir>/test/acceptance/*.test.tsx',
+  '<rootDir>/src/platform/**/*.test.ts?(x)',
+];
+
+function createPlatformProject(platform, testMatch) {
   const [dependencyPattern, ...otherPatterns] = transformIgnorePatterns;
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/src/platform/**/*.test.ts'],
+    testMatch: [...BOTH_PLATFORM_TESTS, ...testMatch],
     // React's scheduler keeps the setImmediate that it saw at import, so that one must be real.
     fakeTimers: { enableGlobally: true, doNotFake: ['setImmediate'] },
     setupFiles: ['<rootDir>/test/mock-native-modules.ts'],
@@ -46,7 +51,12 @@ const plainProject = {
 };
 
 module.exports = {
-  projects: [plainProject, createPlatformProject('ios'), createPlatformProject('android')],
+  projects: [
+    plainProject,
+    createPlatformProject('ios', ['<rootDir>/**/!(*.android).test.tsx']),
+    createPlatformProject('android', ['<rootDir>/**/*.android.test.tsx']),
+  ],
+  testSequencer: '<rootDir>/test/acceptance-first-sequencer.js',
   // The default leaves a core idle, which is half of a two-core machine.
   maxWorkers: '100%',
   testTimeout: 60_000,

@@ -11,11 +11,11 @@ import { MemoryKeyValueStore } from './fakes/memory-key-value-store';
 import { createRecordingFakes } from './fakes/recording-fakes';
 import { createScanFakes } from './fakes/scan-fakes';
 import { createSqliteDatabase, openDatabaseHandle } from './fakes/sqlite-database';
-import { createSyncServices } from './fakes/sync-fakes';
+import { createSyncServices, type MemoryCloud } from './fakes/sync-fakes';
 import { createTransferFakes } from './fakes/transfer-fakes';
 
-/** One phone. Its storage outlives an app, so rendering again with it is a relaunch. */
-export function createTestServices() {
+/** One phone. Its storage outlives an app, so rendering again with it is a relaunch. Phones with the same `cloud` can sync. */
+export function createTestServices(cloud?: MemoryCloud) {
   const database = createSqliteDatabase();
   const fileStore = new MemoryFileStore();
   const { speechRecognizer, ...recordingFakes } = createRecordingFakes(fileStore);
@@ -36,7 +36,7 @@ export function createTestServices() {
     systemSettings: { openAppSettings: jest.fn(async () => {}) },
     ...recordingFakes,
     ...createScanFakes(fileStore),
-    ...createSyncServices(),
+    ...createSyncServices(cloud),
     ...createTransferFakes(fileStore),
   };
 }

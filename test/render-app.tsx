@@ -2,10 +2,12 @@ import { act, render, screen, userEvent } from '@testing-library/react-native';
 
 import { App } from '@/app';
 import { openLibrary } from '@/lib/library';
+import { formatLocalDate, type Quota } from '@/lib/quota/quota';
 import type { LifecycleState } from '@/services/app-lifecycle';
 import type { AppRuntime } from '@/store/create-store';
 import type { Settings } from '@/store/settings-slice';
 
+import { advanceTime, waitForScreen } from './advance-time';
 import { createTestServices, type TestServices } from './create-test-services';
 import { seedItem, type ItemSeed } from './seed-item';
 
@@ -15,32 +17,24 @@ interface RenderOptions {
   items?: ItemSeed[];
   /** Applied over the stored settings. A first launch has `onboarded: true` unless this says otherwise. */
   settings?: Partial<Settings>;
+  /** Stored as today's quota. */
+  quota?: Partial<Quota>;
 }
 
-/** Long enough for a sheet to open or close. */
-const SETTLE_DURATION_MS = 500;
-
-/** Advances Jest's fake clock, running the timers and promises that fall due. */
-export async function advanceTime(durationMs = SETTLE_DURATION_MS): Promise<void> {
-  await act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
-
-/** React renders when `act` ends, and a screen's effects then load data that renders again. */
-export async function waitForScreen(): Promise<void> {
-  await advanceTime(0);
-  await advanceTime();
-  await advanceTime();
-}
-
-/** Launches the whole app on fakes, real SQLite and Jest's fake clock. */
+/** Launches the whole app on fakes, real SQLite and Jest's fake clock. Presses reach the newest app. */
 export async function renderApp({
   services = createTestServices(),
   items = [],
   settings,
+  quota,
 }: RenderOptions = {}) {
   const storedSettings = JSON.parse((await services.keyValueStore.getItem('settings')) ?? '{}');
   const launchSettings = { onboarded: true, ...storedSettings, ...settings };
   await services.keyValueStore.setItem('settings', JSON.stringify(launchSettings));
+  if (quota) {
+    const launchQuota = { date: formatLocalDate(Date.now()), ...quota };
+    await services.keyValueStore.setItem('quota', JSON.stringify(launchQuota));
+  }
 
   const itemIds: string[] = [];
   for (const item of items) itemIds.push(await seedItem(await openLibrary(services), item));
@@ -53,12 +47,17 @@ export async function renderApp({
 
   const user = userEvent.setup({ advanceTimers: advanceTime });
 
+  async function press(name: string | RegExp, role = 'button') {
+    await user.press(screen.getByRole(role, { name }));
+    await waitForScreen();
+  }
+
   return {
     view,
     user,
-    async press(name: string | RegExp, role = 'button') {
-      await user.press(screen.getByRole(role, { name }));
-      await waitForScreen();
+    press,
+    async pressInOrder(...names: (string | RegExp)[]) {
+      for (const name of names) await press(name);
     },
     /** Replaces the text of the input that has `label`. */
     async fill(label: string, text: string) {

@@ -13,15 +13,12 @@ import type { LifecycleState } from '@/services/app-lifecycle';
 import type { AppRuntime } from '@/store/create-store';
 import { lifecycleChanged } from '@/store/lifecycle-slice';
 
+import { advanceTime } from './advance-time';
+
 const Stack = createNativeStackNavigator();
-const SETTLE_DURATION_MS = 500;
 
 function BlankScreen() {
   return null;
-}
-
-export async function advanceTime(durationMs = SETTLE_DURATION_MS): Promise<void> {
-  await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
 /**

@@ -53,6 +53,11 @@ export async function launchSceneDevice(
       }),
     runAction: (label) => page.evaluate((name) => window.devSession!.runAction(name), label),
     addItems: (items) => page.evaluate((samples) => window.devSession!.addItems(samples), items),
+    runSql: (sql) =>
+      page.evaluate(
+        (statement) => window.devSession!.getRuntime().dependencies.library.database.run(statement),
+        sql,
+      ),
     dispatch: (action) =>
       page.evaluate((value) => void window.devSession!.getRuntime().store.dispatch(value), action),
     waitForIdleQueue: () =>

@@ -19,6 +19,8 @@ export interface SceneDevice {
   /** Runs an action of the dev panel to its end. */
   runAction(label: string): Promise<void>;
   addItems(items: SampleItem[]): Promise<void>;
+  /** Runs one statement on the app's database. */
+  runSql(sql: string): Promise<void>;
   /** Dispatches a plain Redux action. */
   dispatch(action: { type: string; payload?: unknown }): Promise<void>;
   /** Waits until the queued organising and embedding jobs have run. */

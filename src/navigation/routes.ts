@@ -33,7 +33,6 @@ export type StackRoutes = {
 
 declare global {
   namespace ReactNavigation {
-    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- types `useNavigation`
     interface RootParamList extends StackRoutes {}
   }
 }

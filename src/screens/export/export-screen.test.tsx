@@ -4,9 +4,10 @@ import { SHARED_FILE_LIFETIME_MS } from '@/lib/share/temporary-directory';
 import { createAppRuntime } from '@/store/create-store';
 import { selectIsOnlyCopy } from '@/store/transfer-api';
 
+import { advanceTime } from '../../../test/advance-time';
 import { listTemporaryPaths } from '../../../test/archive-helpers';
 import { createTestServices } from '../../../test/create-test-services';
-import { advanceTime, renderInStack } from '../../../test/render-in-stack';
+import { renderInStack } from '../../../test/render-in-stack';
 import { seedItem } from '../../../test/seed-item';
 import { ExportScreen } from './export-screen';
 

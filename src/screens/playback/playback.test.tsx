@@ -5,10 +5,11 @@ import { TextInput } from 'react-native';
 import type { AudioClip } from '@/lib/items/item-content';
 import { createAppRuntime } from '@/store/create-store';
 
+import { advanceTime } from '../../../test/advance-time';
 import { createSampleClip } from '../../../dev/recording/synthetic-speech';
 import { createTestServices } from '../../../test/create-test-services';
 import { FIXED_TRANSCRIPT } from '../../../test/fakes/recording-fakes';
-import { advanceTime, renderInStack } from '../../../test/render-in-stack';
+import { renderInStack } from '../../../test/render-in-stack';
 import { MemoPlayer } from './memo-player';
 import { TranscribeButton } from './transcribe-button';
 

@@ -3,9 +3,10 @@ import { act, screen } from '@testing-library/react-native';
 import { readDraft } from '@/lib/drafts/draft-rows';
 import { createAppRuntime } from '@/store/create-store';
 
+import { advanceTime } from '../../../test/advance-time';
 import { createTestServices } from '../../../test/create-test-services';
 import { FIXED_TRANSCRIPT } from '../../../test/fakes/recording-fakes';
-import { advanceTime, renderInStack } from '../../../test/render-in-stack';
+import { renderInStack } from '../../../test/render-in-stack';
 import { seedDraft, type ItemSeed } from '../../../test/seed-item';
 import { RecordScreen } from './record-screen';
 

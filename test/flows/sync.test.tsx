@@ -3,26 +3,22 @@ import { screen } from '@testing-library/react-native';
 import { readRecoveryCode } from '@/lib/sync/cloud-copy';
 
 import { addDamagedObject, addNewerObject } from '../../dev/sync/cloud-faults';
+import { advanceTime } from '../advance-time';
 import { createTestServices } from '../create-test-services';
 import { createSyncServices, type MemoryCloud } from '../fakes/sync-fakes';
-import { advanceTime } from '../render-app';
+import { renderApp } from '../render-app';
 import { seedItem } from '../seed-item';
 import { setUpCloudCopy } from '../sync-device';
-import { launchApp } from './launch-app';
 
 const CODE_PATTERN = /^(\w{4} ){13}\w{4}$/;
 const CHANGE_DELAY_MS = 5_000;
 
-function createPhone(cloud: MemoryCloud) {
-  return { ...createTestServices(), ...createSyncServices(cloud) };
-}
-
 /** Launches an app that has synced one item, and opens Settings. */
 async function launchSyncedApp() {
   const cloud: MemoryCloud = new Map();
-  const services = createPhone(cloud);
+  const services = createTestServices(cloud);
   const recoveryCode = await setUpCloudCopy(services);
-  const app = await launchApp({
+  const app = await renderApp({
     services,
     items: [{ title: 'Budget' }],
     settings: { syncEnabled: true },
@@ -35,37 +31,10 @@ async function launchSyncedApp() {
 async function launchJoiningApp() {
   const cloud: MemoryCloud = new Map();
   await setUpCloudCopy(createSyncServices(cloud));
-  const app = await launchApp({ services: createPhone(cloud) });
+  const app = await renderApp({ services: createTestServices(cloud) });
   await app.pressInOrder('Settings', /^Cloud sync/, 'Set up sync');
   return { ...app, cloud };
 }
-
-it('10. removes an item from one device after the other deletes it', async () => {
-  const cloud: MemoryCloud = new Map();
-  const items = [{ title: 'Fire drill', pageTexts: ['Exit map'] }, { title: 'Budget' }];
-  const deviceB = await launchApp({ services: createPhone(cloud), items });
-  await deviceB.press('Settings');
-  await deviceB.press('Cloud sync', 'switch');
-  await deviceB.press('Set up sync');
-  const recoveryCode: string = screen.getByText(CODE_PATTERN).props.children;
-  await deviceB.press('I have saved this code', 'switch');
-  await deviceB.pressInOrder('Upload and turn on sync', 'Back', 'Back');
-
-  const deviceA = await launchApp({ services: createPhone(cloud) });
-  await deviceA.pressInOrder('Settings', /^Cloud sync/, 'Set up sync');
-  await deviceA.fill('Recovery code', recoveryCode.toLowerCase());
-  await deviceA.pressInOrder('Join and sync', 'Back', 'Back');
-  await deviceA.pressInOrder(/Fire drill/, 'More actions', 'Delete', 'Delete item');
-  await advanceTime(CHANGE_DELAY_MS);
-  expect(deviceB.view.queryByText('Fire drill')).not.toBeNull();
-
-  await deviceB.changeLifecycle('active');
-  await advanceTime();
-
-  expect(deviceB.view.queryByText('Fire drill')).toBeNull();
-  expect(deviceB.view.queryByText('Budget')).not.toBeNull();
-  expect(deviceB.services.fileStore.files.size).toBe(0);
-});
 
 describe('joining', () => {
   it('returns to the start of set-up on Back', async () => {
@@ -162,7 +131,7 @@ describe('turning off', () => {
     await changeLifecycle('active');
     view.unmount();
 
-    const { store } = await launchApp({ services });
+    const { store } = await renderApp({ services });
 
     expect(store.getState().settings.syncEnabled).toBe(false);
     expect(screen.getByText(/can't reach your iCloud account/)).toBeOnTheScreen();
