@@ -57,14 +57,19 @@ describe('answers', () => {
     });
   });
 
-  it('stores the question before its answer, and marks both for sync', async () => {
+  it('stores the question before its answer', async () => {
     await answerQuestion(library, { question });
 
     const messages = await listChatMessages(library.database, 0);
+    expect(messages.map((message) => message.role)).toEqual(['assistant', 'user']);
+  });
+
+  it('marks the question and its answer for sync', async () => {
+    await answerQuestion(library, { question });
+
     const changes = await library.database.query(
       `SELECT id FROM record_changes WHERE kind = 'chatMessage'`,
     );
-    expect(messages.map((message) => message.role)).toEqual(['assistant', 'user']);
     expect(changes).toHaveLength(2);
   });
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { generateOutput } from '@/lib/generation/generate-output';
+import { generateOutput, getFreeTokenCount } from '@/lib/generation/generate-output';
 import type { Library } from '@/lib/library';
 import { formatWorkProfile, readWorkProfile } from '@/lib/profile/work-profile';
 import type { ItemChunk } from '@/lib/search/chunk-rows';
@@ -8,8 +8,6 @@ import { estimateTokenCount, truncateToTokenCount } from '@/lib/text/tokens';
 import type { GenerationRequest } from '@/services/language-model';
 
 const MAX_OUTPUT_TOKENS = 500;
-/** Room for the output schema and the chat template, which the platform adds to the request. */
-const OVERHEAD_TOKEN_COUNT = 200;
 const MAX_PREVIOUS_QUESTION_TOKEN_COUNT = 300;
 const MIN_PASSAGE_TOKEN_COUNT = 100;
 
@@ -79,11 +77,7 @@ export async function generateAnswer(
   }
 
   const passages = chunks.map(({ title, text }, index) => ({ number: index + 1, title, text }));
-  const fixedTokenCount =
-    estimateTokenCount(INSTRUCTIONS + createRequest([]).prompt) +
-    OVERHEAD_TOKEN_COUNT +
-    MAX_OUTPUT_TOKENS;
-  const tokenBudget = (await localAI.getContextSize()) - fixedTokenCount;
+  const tokenBudget = getFreeTokenCount(createRequest([]), await localAI.getContextSize());
   let suppliedPassages = passages;
   const output = await generateOutput({
     schema: answerOutputSchema,

@@ -15,3 +15,14 @@ it('suggests the newest items with text, and only tags that the text mentions', 
     { kind: 'tag', name: 'planning' },
   ]);
 });
+
+it('suggests by date and not by the order in which sync stored the items', async () => {
+  const library = await createTestLibrary();
+  await seedItem(library, { title: 'Newer', createdAt: 2_000 });
+  await seedItem(library, { title: 'Older', createdAt: 1_000 });
+
+  expect(await suggestQuestions(library.database)).toMatchObject([
+    { title: 'Newer' },
+    { title: 'Older' },
+  ]);
+});

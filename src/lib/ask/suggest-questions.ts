@@ -35,8 +35,11 @@ async function listAnswerableTagNames(
 
 /** Suggests the newest items that have text, and the tags that recent items share most. */
 export async function suggestQuestions(executor: SqlExecutor): Promise<QuestionSuggestion[]> {
+  // The subquery reads an index only, and no row of `items`.
   const items = await executor.query<{ itemId: string; title: string }>(
-    `SELECT id AS itemId, title FROM items WHERE preview <> '' ORDER BY row_id DESC LIMIT ?`,
+    `SELECT id AS itemId, title FROM items
+     WHERE row_id IN (SELECT row_id FROM items ORDER BY created_at DESC, row_id DESC LIMIT ?)
+       AND preview <> '' ORDER BY created_at DESC, row_id DESC`,
     [RECENT_ITEM_COUNT],
   );
   const tagNames = await listAnswerableTagNames(

@@ -1,9 +1,13 @@
 import type { z } from 'zod';
 
+import { estimateTokenCount } from '@/lib/text/tokens';
 import { CodedError, getErrorCode } from '@/services/coded-error';
+import type { GenerationRequest } from '@/services/language-model';
 
 const MAX_PARSE_ATTEMPTS = 2;
 const MIN_INPUT_TOKEN_COUNT = 100;
+/** Room for the output schema and the chat template, which the platform adds to the request. */
+const OVERHEAD_TOKEN_COUNT = 200;
 
 /** Errors that say nothing about the input: the same request can succeed later. */
 const TEMPORARY_ERROR_CODES = [
@@ -15,6 +19,15 @@ const TEMPORARY_ERROR_CODES = [
 
 export function isTemporaryModelError(error: unknown): boolean {
   return TEMPORARY_ERROR_CODES.includes(getErrorCode(error));
+}
+
+/** Returns how many tokens of a window of `contextSize` remain for input that `request` lacks. */
+export function getFreeTokenCount(
+  { instructions, prompt, maxOutputTokens }: GenerationRequest,
+  contextSize: number,
+): number {
+  const usedTokenCount = estimateTokenCount(instructions + prompt) + OVERHEAD_TOKEN_COUNT;
+  return contextSize - usedTokenCount - maxOutputTokens;
 }
 
 /** Reads the outermost JSON object, which drops code fences and any prose around it. */

@@ -1,5 +1,9 @@
 import type { SqlExecutor } from '@/lib/database/serialized-database';
-import { generateOutput, isTemporaryModelError } from '@/lib/generation/generate-output';
+import {
+  generateOutput,
+  getFreeTokenCount,
+  isTemporaryModelError,
+} from '@/lib/generation/generate-output';
 import type { AIResult, ItemContent } from '@/lib/items/item-content';
 import { getOrganiseInput, getOrganiseInputHash } from '@/lib/items/item-text';
 import { readItemContent } from '@/lib/items/read-item';
@@ -14,11 +18,7 @@ import { markRecordChanged } from '@/lib/sync/record-changes';
 import { estimateTokenCount, truncateToTokenCount } from '@/lib/text/tokens';
 
 import { organiseOutputSchema, type OrganiseOutput } from './organise-output';
-import {
-  createOrganiseRequest,
-  getDocumentTokenBudget,
-  readOrganiseContext,
-} from './organise-prompt';
+import { createOrganiseRequest, readOrganiseContext } from './organise-prompt';
 
 /** Returns null when the model refuses the content or its output does not parse. */
 async function generateOrganiseOutput(
@@ -28,7 +28,10 @@ async function generateOrganiseOutput(
   const context = await readOrganiseContext(database);
   const document = getOrganiseInput(content);
   try {
-    const tokenBudget = getDocumentTokenBudget(context, await localAI.getContextSize());
+    const tokenBudget = getFreeTokenCount(
+      createOrganiseRequest(context, ''),
+      await localAI.getContextSize(),
+    );
     return await generateOutput({
       schema: organiseOutputSchema,
       inputTokenCount: Math.min(tokenBudget, estimateTokenCount(document)),

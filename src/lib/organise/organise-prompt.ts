@@ -9,8 +9,6 @@ import type { GenerationRequest } from '@/services/language-model';
 import { MAX_AI_TAG_COUNT } from './organise-output';
 
 const MAX_OUTPUT_TOKENS = 600;
-/** Room for the output schema and the chat template, which the platform adds to the request. */
-const OVERHEAD_TOKEN_COUNT = 200;
 const MAX_LABEL_LIST_TOKEN_COUNT = 200;
 
 const INSTRUCTIONS = [
@@ -56,11 +54,4 @@ export function createOrganiseRequest(
     prompt: JSON.stringify({ ...context, document }),
     maxOutputTokens: MAX_OUTPUT_TOKENS,
   };
-}
-
-/** Returns how many tokens of a window of `contextSize` remain for the document. */
-export function getDocumentTokenBudget(context: OrganiseContext, contextSize: number): number {
-  const { instructions, prompt } = createOrganiseRequest(context, '');
-  const fixedTokenCount = estimateTokenCount(instructions + prompt) + OVERHEAD_TOKEN_COUNT;
-  return contextSize - fixedTokenCount - MAX_OUTPUT_TOKENS;
 }

@@ -10,7 +10,7 @@ const ENGLISH_WORD = /^[a-z]{3,30}$/;
 
 const stemsByWord = new Map<string, string>();
 
-export function getStem(word: string): string {
+function getStem(word: string): string {
   let stem = stemsByWord.get(word);
   if (stem === undefined) {
     stem = ENGLISH_WORD.test(word) ? stemmer(word) : word;

@@ -113,7 +113,7 @@ it.each([
   expect(await searchBody(body, query)).toEqual([]);
 });
 
-const awkwardText = fc
+const arbitraryText = fc
   .array(
     fc.oneof(
       fc.constantFrom(
@@ -132,7 +132,7 @@ const awkwardText = fc
 it('accepts any query, and keeps highlights inside the snippet', async () => {
   const library = await createTestLibrary();
   await fc.assert(
-    fc.asyncProperty(awkwardText, async (text) => {
+    fc.asyncProperty(arbitraryText, async (text) => {
       await seedItem(library, { body: `x ${text}` });
 
       for (const { snippet } of await listHits(library, text)) {
@@ -148,7 +148,7 @@ it('accepts any query, and keeps highlights inside the snippet', async () => {
 
 it('finds an item by its own text', async () => {
   await fc.assert(
-    fc.asyncProperty(awkwardText, async (text) => {
+    fc.asyncProperty(arbitraryText, async (text) => {
       expect(await searchBody(`budget ${text}`, `budget ${text}`)).toHaveLength(1);
     }),
     { seed: 2, numRuns: 150 },

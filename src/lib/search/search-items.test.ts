@@ -1,3 +1,7 @@
+import { createLabel, deleteLabel, mergeLabel, renameLabel } from '@/lib/labels/edit-labels';
+import { listLabels } from '@/lib/labels/list-labels';
+import type { LabelKind } from '@/lib/labels/label';
+
 import {
   createTestLibrary,
   runQueuedJobs,
@@ -5,11 +9,6 @@ import {
 } from '../../../test/create-test-library';
 import { listHits, listHitTitles, sliceRanges } from '../../../test/list-search-hits';
 import { seedItem } from '../../../test/seed-item';
-
-import { createLabel, deleteLabel, mergeLabel, renameLabel } from '@/lib/labels/edit-labels';
-import { listLabels } from '@/lib/labels/list-labels';
-import type { LabelKind } from '@/lib/labels/label';
-
 import { searchItems } from './search-items';
 
 let library: TestLibrary;
