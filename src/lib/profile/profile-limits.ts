@@ -1,11 +1,9 @@
 import { MAX_DUTIES_LENGTH } from '@/lib/limits';
 import { countCharacters } from '@/lib/text/length';
 
-import type { WorkProfile } from './work-profile';
+import { WORK_PROFILE_FIELDS, type WorkProfile } from './work-profile';
 
 const MAX_NAME_LENGTH = 120;
-
-export const PROFILE_FIELDS = ['organisation', 'department', 'role', 'duties'] as const;
 
 export const MAX_PROFILE_LENGTHS: Record<keyof WorkProfile, number> = {
   organisation: MAX_NAME_LENGTH,
@@ -24,11 +22,11 @@ export function trimWorkProfile(profile: WorkProfile): WorkProfile {
 }
 
 export function findOverlongFields(profile: WorkProfile): (keyof WorkProfile)[] {
-  return PROFILE_FIELDS.filter(
+  return WORK_PROFILE_FIELDS.filter(
     (field) => countCharacters(profile[field].trim()) > MAX_PROFILE_LENGTHS[field],
   );
 }
 
 export function areProfilesEqual(first: WorkProfile, second: WorkProfile): boolean {
-  return PROFILE_FIELDS.every((field) => first[field].trim() === second[field].trim());
+  return WORK_PROFILE_FIELDS.every((field) => first[field].trim() === second[field].trim());
 }

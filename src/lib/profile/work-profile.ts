@@ -25,6 +25,12 @@ export const EMPTY_WORK_PROFILE: WorkProfile = {
   duties: '',
 };
 
+/** Returns the fields of `profile` that differ from `base`. */
+export function getChangedFields(base: WorkProfile, profile: WorkProfile): Partial<WorkProfile> {
+  const changedFields = WORK_PROFILE_FIELDS.filter((field) => profile[field] !== base[field]);
+  return Object.fromEntries(changedFields.map((field) => [field, profile[field]]));
+}
+
 export async function readWorkProfile(executor: SqlExecutor): Promise<WorkProfile> {
   const row = await executor.queryFirst<WorkProfile>(
     'SELECT organisation, department, role, duties FROM work_profile',
@@ -48,8 +54,7 @@ export function saveWorkProfile(library: Library, profile: WorkProfile): Promise
   return library.database.runTransaction(async (transaction) => {
     const stored = await readWorkProfile(transaction);
     await writeWorkProfile(transaction, profile);
-    for (const field of WORK_PROFILE_FIELDS) {
-      if (profile[field] === stored[field]) continue;
+    for (const field of Object.keys(getChangedFields(stored, profile))) {
       await markRecordChanged(transaction, 'profile', field, library.getCurrentTime());
     }
   });

@@ -10,7 +10,7 @@ import { useAction } from '@/hooks/use-action';
 import { useConfirm } from '@/hooks/use-confirm';
 import { useOverlays } from '@/hooks/use-overlays';
 import { areProfilesEqual, findOverlongFields } from '@/lib/profile/profile-limits';
-import type { WorkProfile } from '@/lib/profile/work-profile';
+import { getChangedFields, type WorkProfile } from '@/lib/profile/work-profile';
 import { useSaveWorkProfileMutation } from '@/store/profile-api';
 
 import { WorkProfileFields } from './work-profile-fields';
@@ -22,9 +22,10 @@ export function WorkProfileEditor({ storedProfile }: { storedProfile: WorkProfil
   const runAction = useAction();
   const { showToast } = useOverlays();
   const [saveWorkProfile, { isLoading: isSaving }] = useSaveWorkProfileMutation();
-  const [editedProfile, setEditedProfile] = useState<WorkProfile | null>(null);
+  // Only edited fields are held, so that Save keeps a field that sync has changed meanwhile.
+  const [edits, setEdits] = useState<Partial<WorkProfile>>({});
   const isSaved = useRef(false);
-  const profile = editedProfile ?? storedProfile;
+  const profile = { ...storedProfile, ...edits };
   const hasChanges = !areProfilesEqual(profile, storedProfile);
 
   usePreventRemove(hasChanges, ({ data: { action } }) => {
@@ -60,7 +61,10 @@ export function WorkProfileEditor({ storedProfile }: { storedProfile: WorkProfil
       }
     >
       <AppText color="textSecondary">{t('workProfile.message')}</AppText>
-      <WorkProfileFields profile={profile} onChange={setEditedProfile} />
+      <WorkProfileFields
+        profile={profile}
+        onChange={(edited) => setEdits(getChangedFields(storedProfile, edited))}
+      />
     </ScreenBody>
   );
 }

@@ -3,12 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput } from 'react-native';
 
 import { TextField } from '@/components/molecules/text-field';
-import {
-  findOverlongFields,
-  MAX_PROFILE_LENGTHS,
-  PROFILE_FIELDS,
-} from '@/lib/profile/profile-limits';
-import type { WorkProfile } from '@/lib/profile/work-profile';
+import { findOverlongFields, MAX_PROFILE_LENGTHS } from '@/lib/profile/profile-limits';
+import { WORK_PROFILE_FIELDS, type WorkProfile } from '@/lib/profile/work-profile';
 import { countCharacters } from '@/lib/text/length';
 
 interface WorkProfileFieldsProps {
@@ -16,7 +12,7 @@ interface WorkProfileFieldsProps {
   onChange(profile: WorkProfile): void;
 }
 
-/** The inputs have no `maxLength`, which would cut pasted text without a word. */
+/** The inputs have no `maxLength`, which would cut pasted text silently. */
 export function WorkProfileFields({ profile, onChange }: WorkProfileFieldsProps): ReactElement {
   const { t } = useTranslation();
   const overlongFields = findOverlongFields(profile);
@@ -24,7 +20,7 @@ export function WorkProfileFields({ profile, onChange }: WorkProfileFieldsProps)
 
   return (
     <>
-      {PROFILE_FIELDS.map((field, index) => {
+      {WORK_PROFILE_FIELDS.map((field, index) => {
         const maxLength = MAX_PROFILE_LENGTHS[field];
         const length = countCharacters(profile[field].trim());
         const isDuties = field === 'duties';
@@ -43,9 +39,7 @@ export function WorkProfileFields({ profile, onChange }: WorkProfileFieldsProps)
             onSubmitEditing={() => inputsRef.current[index + 1]?.focus()}
             autoCapitalize={isDuties ? 'sentences' : 'words'}
             hint={
-              isDuties || isOverlong
-                ? t('workProfile.characterCount', { length, maxLength })
-                : undefined
+              isDuties || isOverlong ? t('common.characterCount', { length, maxLength }) : undefined
             }
             error={isOverlong ? t('workProfile.tooLong', { maxLength }) : null}
             style={styles.input}
