@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,6 +8,7 @@ import { ListGroup } from '@/components/molecules/list-group';
 import { ListRow } from '@/components/molecules/list-row';
 import { Notice } from '@/components/molecules/notice';
 import { ScreenBody } from '@/components/molecules/screen-body';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { PageHeading } from '@/screens/onboarding/page-heading';
 
 import { RecoveryCodeCard } from './recovery-code-card';
@@ -15,12 +17,15 @@ import { useCloudRequest } from './use-cloud-request';
 interface CreateStepProps {
   recoveryCode: string;
   onCreate(recoveryCode: string): Promise<void>;
+  onBack(): void;
 }
 
-export function CreateStep({ recoveryCode, onCreate }: CreateStepProps): ReactElement {
+export function CreateStep({ recoveryCode, onCreate, onBack }: CreateStepProps): ReactElement {
   const { t } = useTranslation();
   const [isCodeSaved, setIsCodeSaved] = useState(false);
   const { isBusy, errorMessage, runRequest } = useCloudRequest();
+  usePreventRemove(true, onBack);
+  useAnnouncement(t('sync.create.title'));
 
   const footer = (
     <>

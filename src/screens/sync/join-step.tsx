@@ -1,12 +1,15 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet } from 'react-native';
+import { Keyboard, Platform, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/atoms/button';
 import { Notice } from '@/components/molecules/notice';
 import { ScreenBody } from '@/components/molecules/screen-body';
 import { TextField } from '@/components/molecules/text-field';
 import { FONTS } from '@/constants/theme';
+import { useAction } from '@/hooks/use-action';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useConfirm } from '@/hooks/use-confirm';
 import { normalizeRecoveryCode, RECOVERY_CODE_LENGTH } from '@/lib/sync/recovery-code';
 import { PageHeading } from '@/screens/onboarding/page-heading';
@@ -20,15 +23,26 @@ const KEYBOARD_TYPE = Platform.OS === 'android' ? 'visible-password' : 'ascii-ca
 interface JoinStepProps {
   onJoin(recoveryCode: string): Promise<void>;
   onErase(): Promise<void>;
+  onBack(): void;
 }
 
-export function JoinStep({ onJoin, onErase }: JoinStepProps): ReactElement {
+export function JoinStep({ onJoin, onErase, onBack }: JoinStepProps): ReactElement {
   const { t } = useTranslation();
   const provider = useProviderName();
   const confirm = useConfirm();
+  const runAction = useAction();
   const [code, setCode] = useState('');
   const join = useCloudRequest();
   const erase = useCloudRequest();
+  const typedLength = normalizeRecoveryCode(code).length;
+  useAnnouncement(t('sync.join.title'));
+
+  async function confirmBack(): Promise<void> {
+    const confirmation = t('sync.join.confirmLeave', { returnObjects: true });
+    if (await confirm({ ...confirmation, isDestructive: true })) onBack();
+  }
+
+  usePreventRemove(true, () => (typedLength > 0 ? void runAction(confirmBack) : onBack()));
 
   function changeCode(text: string): void {
     setCode(text);
@@ -36,6 +50,8 @@ export function JoinStep({ onJoin, onErase }: JoinStepProps): ReactElement {
   }
 
   function submitCode(): void {
+    // The keyboard would cover an error, which appears below the field.
+    Keyboard.dismiss();
     void join.runRequest(() => onJoin(code));
   }
 
@@ -63,9 +79,9 @@ export function JoinStep({ onJoin, onErase }: JoinStepProps): ReactElement {
       <PageHeading title={t('sync.join.title')} message={t('sync.join.message', { provider })} />
       <TextField
         label={t('sync.code.title')}
-        hint={t('sync.join.hint', {
-          count: normalizeRecoveryCode(code).length,
-          total: RECOVERY_CODE_LENGTH,
+        hint={t('common.characterCount', {
+          length: typedLength,
+          maxLength: RECOVERY_CODE_LENGTH,
         })}
         value={code}
         error={join.errorMessage}
@@ -89,7 +105,7 @@ export function JoinStep({ onJoin, onErase }: JoinStepProps): ReactElement {
         variant="plain"
         isBusy={erase.isBusy}
         isDisabled={join.isBusy}
-        onPress={() => void confirmErasure()}
+        onPress={() => runAction(confirmErasure)}
       />
     </ScreenBody>
   );

@@ -1,4 +1,3 @@
-import * as Clipboard from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -7,8 +6,7 @@ import { AppText } from '@/components/atoms/app-text';
 import { Button } from '@/components/atoms/button';
 import { Card } from '@/components/atoms/card';
 import { FONTS, SPACING } from '@/constants/theme';
-import { useAction } from '@/hooks/use-action';
-import { useOverlays } from '@/hooks/use-overlays';
+import { useCopyText } from '@/hooks/use-copy-text';
 
 interface RecoveryCodeCardProps {
   code: string;
@@ -26,13 +24,7 @@ function spellCode(code: string): string {
 
 export function RecoveryCodeCard({ code, background }: RecoveryCodeCardProps): ReactElement {
   const { t } = useTranslation();
-  const { showToast } = useOverlays();
-  const runAction = useAction();
-
-  async function copyCode(): Promise<void> {
-    await Clipboard.setStringAsync(code);
-    showToast(t('common.copied'));
-  }
+  const copyText = useCopyText();
 
   return (
     <Card background={background} style={styles.card}>
@@ -44,7 +36,7 @@ export function RecoveryCodeCard({ code, background }: RecoveryCodeCardProps): R
         icon="copy"
         variant="secondary"
         isCompact
-        onPress={() => void runAction(copyCode)}
+        onPress={() => void copyText(code)}
       />
     </Card>
   );

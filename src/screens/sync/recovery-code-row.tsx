@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/atoms/button';
 import { ListRow } from '@/components/molecules/list-row';
 import { SheetHeader } from '@/components/molecules/sheet-header';
+import { useAction } from '@/hooks/use-action';
 import { useOverlays } from '@/hooks/use-overlays';
 
 import { RecoveryCodeCard } from './recovery-code-card';
@@ -12,10 +13,11 @@ import { useProviderName } from './use-provider-name';
 export function RecoveryCodeRow({ code }: { code: string }): ReactElement {
   const { t } = useTranslation();
   const { openSheet } = useOverlays();
+  const runAction = useAction();
   const provider = useProviderName();
 
-  function showCode(): void {
-    void openSheet((close) => (
+  function showCode(): Promise<void> {
+    return openSheet((close) => (
       <>
         <SheetHeader title={t('sync.code.title')} message={t('sync.code.message', { provider })} />
         <RecoveryCodeCard code={code} background="background" />
@@ -29,7 +31,7 @@ export function RecoveryCodeRow({ code }: { code: string }): ReactElement {
       icon="key"
       title={t('sync.code.title')}
       subtitle={t('sync.code.rowMessage')}
-      onPress={showCode}
+      onPress={() => runAction(showCode)}
     />
   );
 }

@@ -13,11 +13,17 @@ import { useProviderName } from './use-provider-name';
 
 interface RemovalSheetProps {
   recoveryCode: string;
+  /** Without sync, the cloud copy can be old or gone. */
+  wasSyncEnabled: boolean;
   /** `isConfirmed` is true once the cloud copy is removed, or kept with its code shown. */
   onClose(isConfirmed: boolean): void;
 }
 
-export function RemovalSheet({ recoveryCode, onClose }: RemovalSheetProps): ReactElement {
+export function RemovalSheet({
+  recoveryCode,
+  wasSyncEnabled,
+  onClose,
+}: RemovalSheetProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const provider = useProviderName();
@@ -48,7 +54,9 @@ export function RemovalSheet({ recoveryCode, onClose }: RemovalSheetProps): Reac
         <>
           <SheetHeader
             title={t('sync.removal.title')}
-            message={t('sync.removal.message', { provider })}
+            message={t(wasSyncEnabled ? 'sync.removal.message' : 'sync.removal.messageWhileOff', {
+              provider,
+            })}
           />
           {errorMessage && <Notice tone="danger" message={errorMessage} />}
           <Button
@@ -58,7 +66,7 @@ export function RemovalSheet({ recoveryCode, onClose }: RemovalSheetProps): Reac
           />
           <Button
             label={t('sync.removal.remove')}
-            variant="danger"
+            variant="secondaryDanger"
             isBusy={isBusy}
             onPress={() => void runRequest(removeCopy)}
           />

@@ -8,12 +8,14 @@ import { Card } from '@/components/atoms/card';
 import { Icon, type IconName } from '@/components/atoms/icon';
 import { ProgressBar } from '@/components/atoms/progress-bar';
 import { MIN_TARGET_SIZE, SPACING, type ColorName } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectSync } from '@/store/sync/sync-slice';
 import { requestSync } from '@/store/sync/sync-thunks';
 
 import { getSyncStatus, type SyncStatus } from './sync-status';
 import { useLastSyncTime } from './use-last-sync-time';
+import { useProviderName } from './use-provider-name';
 
 const STATUS_ICONS: Record<SyncStatus, { name: IconName; color?: ColorName }> = {
   checking: { name: 'refresh' },
@@ -23,6 +25,7 @@ const STATUS_ICONS: Record<SyncStatus, { name: IconName; color?: ColorName }> = 
   failed: { name: 'cloudOff', color: 'danger' },
   incomplete: { name: 'alert' },
   waiting: { name: 'clock' },
+  queued: { name: 'clock' },
   upToDate: { name: 'cloudCheck', color: 'success' },
 };
 
@@ -30,17 +33,19 @@ export function StatusCard(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const sync = useAppSelector(selectSync);
+  const provider = useProviderName();
   const time = useLastSyncTime();
   const { isRunning, progress } = sync;
   const status = getSyncStatus(sync);
-  const title = t(`sync.status.${status}`);
+  const title = t(`sync.status.${status}`, { provider });
+  useAnnouncement(title);
 
   return (
     <Card style={styles.card}>
       <Card background="surfaceRecessed" style={styles.icon}>
         <Icon size={32} {...STATUS_ICONS[status]} />
       </Card>
-      <View aria-live="polite" style={styles.text}>
+      <View style={styles.text}>
         <AppText role="heading" variant="title" isCentered>
           {title}
         </AppText>

@@ -43,7 +43,7 @@ export function SyncNotices(): ReactElement | null {
   if (errorCode) return <Notice tone="danger" message={getErrorMessage(errorCode)} />;
   if (!report) return null;
 
-  const { waitingCount, hasMissingMedia, damagedCount, newerCount } = report;
+  const { waitingCount, hasMissingMedia, damagedCount, newerCount, isUploading } = report;
   // A damaged or newer object keeps the records that depend on it waiting.
   const isOnlyWaiting = waitingCount > 0 && !hasMissingMedia && damagedCount + newerCount === 0;
   return (
@@ -70,6 +70,7 @@ export function SyncNotices(): ReactElement | null {
       {isOnlyWaiting && (
         <Notice message={t('sync.notices.waiting', { count: waitingCount, provider })} />
       )}
+      {isUploading && <Notice message={t('sync.notices.queued', { provider })} />}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -17,13 +17,16 @@ export function SyncScreen(): ReactElement {
   const navigation = useNavigation();
   const isEnabled = useAppSelector((state) => state.settings.syncEnabled);
   const { step, startSetup, cancelSetup, createCopy, joinCopy, eraseCopy } = useSyncSetup();
-  usePreventRemove(step !== null, cancelSetup);
 
   function renderBody(): ReactElement {
     if (isEnabled) return <SyncOverview />;
-    if (step?.action === 'join') return <JoinStep onJoin={joinCopy} onErase={eraseCopy} />;
+    if (step?.action === 'join') {
+      return <JoinStep onJoin={joinCopy} onErase={eraseCopy} onBack={cancelSetup} />;
+    }
     if (step?.action === 'create') {
-      return <CreateStep recoveryCode={step.recoveryCode} onCreate={createCopy} />;
+      return (
+        <CreateStep recoveryCode={step.recoveryCode} onCreate={createCopy} onBack={cancelSetup} />
+      );
     }
     return <SyncOff onStart={startSetup} />;
   }

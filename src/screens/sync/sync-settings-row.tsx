@@ -12,17 +12,21 @@ import { disableSync, enableSync } from '@/store/sync/sync-thunks';
 
 import { getSyncStatus } from './sync-status';
 import { useLastSyncTime } from './use-last-sync-time';
+import { useProviderName } from './use-provider-name';
 
 function useSubtitle(isEnabled: boolean): string {
   const { t } = useTranslation();
   const sync = useAppSelector(selectSync);
+  const provider = useProviderName();
   const time = useLastSyncTime();
   if (!isEnabled) return t(sync.stopReason ? 'sync.row.attention' : 'sync.row.off');
 
   const status = getSyncStatus(sync);
   if (status === 'incomplete' || status === 'failed') return t('sync.row.attention');
   const showsTime = status === 'upToDate' || status === 'checking' || status === 'offline';
-  return showsTime && time ? t('sync.row.synced', { time }) : t(`sync.status.${status}`);
+  return showsTime && time
+    ? t('sync.row.synced', { time })
+    : t(`sync.status.${status}`, { provider });
 }
 
 export function SyncSettingsRow(): ReactElement {

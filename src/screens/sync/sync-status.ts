@@ -1,7 +1,16 @@
 import type { SyncState } from '@/store/sync/sync-slice';
 
+/** `waiting` is for another device's changes, and `queued` for the provider to upload this one's. */
 export type SyncStatus =
-  'checking' | 'download' | 'upload' | 'offline' | 'failed' | 'incomplete' | 'waiting' | 'upToDate';
+  | 'checking'
+  | 'download'
+  | 'upload'
+  | 'offline'
+  | 'failed'
+  | 'incomplete'
+  | 'waiting'
+  | 'queued'
+  | 'upToDate';
 
 /** Summarises the state of sync that is on. */
 export function getSyncStatus({ isRunning, progress, errorCode, report }: SyncState): SyncStatus {
@@ -9,5 +18,6 @@ export function getSyncStatus({ isRunning, progress, errorCode, report }: SyncSt
   if (errorCode) return errorCode === 'offline' ? 'offline' : 'failed';
   if (!report) return 'checking';
   if (report.damagedCount + report.newerCount > 0) return 'incomplete';
-  return report.waitingCount > 0 ? 'waiting' : 'upToDate';
+  if (report.waitingCount > 0) return 'waiting';
+  return report.isUploading ? 'queued' : 'upToDate';
 }

@@ -24,5 +24,5 @@ export function useLastSyncTime(): string | null {
   if (minuteCount < 1) return t('sync.time.justNow');
   if (hourCount < 1) return t('sync.time.minutes', { count: minuteCount });
   if (hourCount < 24) return t('sync.time.hours', { count: hourCount });
-  return t('sync.time.date', { date: dayjs(lastSyncAt).format('D MMM YYYY') });
+  return t('sync.time.date', { date: dayjs(lastSyncAt).format(t('dates.dateWithYear')) });
 }

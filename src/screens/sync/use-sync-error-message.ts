@@ -10,6 +10,7 @@ const SYNC_ERROR_CODES = [
   'offline',
   'cloudFull',
   'cloudUnavailable',
+  'diskFull',
   'codeTooShort',
   'codeTooLong',
   'codeMistyped',

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { useDependencies } from '@/hooks/use-dependencies';
 import {
@@ -25,16 +25,21 @@ export function useSyncSetup(): SyncSetup {
   const dispatch = useAppDispatch();
   const { services } = useDependencies();
   const [step, setStep] = useState<SetupStep | null>(null);
+  // The user may have saved this code before going back, so set-up offers no other until it ends.
+  const offeredCode = useRef<string | null>(null);
 
   async function finishSetup(): Promise<void> {
     await dispatch(enableSync());
+    offeredCode.current = null;
     setStep(null);
   }
 
   async function startSetup(): Promise<void> {
     const nextStep = await chooseSetupStep(services);
-    if (nextStep.action === 'resume') await finishSetup();
-    else setStep(nextStep);
+    if (nextStep.action === 'resume') return finishSetup();
+    if (nextStep.action !== 'create') return setStep(nextStep);
+    offeredCode.current ??= nextStep.recoveryCode;
+    setStep({ action: 'create', recoveryCode: offeredCode.current });
   }
 
   return {

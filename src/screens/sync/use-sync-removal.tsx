@@ -1,9 +1,7 @@
-import { createElement } from 'react';
-
 import { useDependencies } from '@/hooks/use-dependencies';
 import { useOverlays } from '@/hooks/use-overlays';
 import { readRecoveryCode } from '@/lib/sync/cloud-copy';
-import { useAppDispatch } from '@/store/hooks';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { removeSyncFromDevice } from '@/store/sync/sync-thunks';
 
 import { RemovalSheet } from './removal-sheet';
@@ -13,13 +11,14 @@ export function useSyncRemoval(): () => Promise<boolean> {
   const dispatch = useAppDispatch();
   const { services } = useDependencies();
   const { openSheet } = useOverlays();
+  const isSyncEnabled = useAppSelector((state) => state.settings.syncEnabled);
 
   return async () => {
     const recoveryCode = await readRecoveryCode(services);
     if (recoveryCode) {
-      const isConfirmed = await openSheet<boolean>((close) =>
-        createElement(RemovalSheet, { recoveryCode, onClose: close }),
-      );
+      const isConfirmed = await openSheet<boolean>((close) => (
+        <RemovalSheet recoveryCode={recoveryCode} wasSyncEnabled={isSyncEnabled} onClose={close} />
+      ));
       if (!isConfirmed) return false;
     }
     await dispatch(removeSyncFromDevice());
