@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +11,7 @@ import { LoadingState } from '@/components/molecules/loading-state';
 import { Notice } from '@/components/molecules/notice';
 import { ScreenBody } from '@/components/molecules/screen-body';
 import { LibraryContents } from '@/components/organisms/library-contents';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useDependencies } from '@/hooks/use-dependencies';
 import { useDoubleTapGuard } from '@/hooks/use-double-tap-guard';
 import { useLeaveConfirmation } from '@/hooks/use-leave-confirmation';
@@ -29,6 +31,7 @@ interface CreateExportStepProps {
 
 export function CreateExportStep({ onCreated }: CreateExportStepProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { library } = useDependencies();
   const { lastExportAt } = useAppSelector(selectSettings);
   const { size, isError, refetch } = useLibrarySize();
@@ -37,6 +40,7 @@ export function CreateExportStep({ onCreated }: CreateExportStepProps): ReactEle
   const guardPress = useDoubleTapGuard();
   const isRunning = progress !== null;
   useLeaveConfirmation(isRunning ? t('export.confirmStop', { returnObjects: true }) : null);
+  useAnnouncement(isRunning ? t('export.creating') : null);
 
   function createExport(): void {
     void runTask(async (options) => onCreated(await exportLibrary(library, options)));
@@ -48,7 +52,13 @@ export function CreateExportStep({ onCreated }: CreateExportStepProps): ReactEle
   if (hasNoContents(size)) {
     return (
       <ScreenBody>
-        <EmptyState icon="archive" {...t('export.empty', { returnObjects: true })} />
+        <EmptyState icon="archive" {...t('export.empty', { returnObjects: true })}>
+          <Button
+            label={t('common.goHome')}
+            isCompact
+            onPress={() => navigation.navigate('Tabs', { screen: 'Home' }, { pop: true })}
+          />
+        </EmptyState>
       </ScreenBody>
     );
   }
@@ -57,7 +67,7 @@ export function CreateExportStep({ onCreated }: CreateExportStepProps): ReactEle
   const lastExport =
     lastExportAt === null
       ? t('export.neverExported')
-      : t('export.lastExport', { date: dayjs(lastExportAt).format('D MMM YYYY') });
+      : t('export.lastExport', { date: dayjs(lastExportAt).format(t('dates.dateWithYear')) });
 
   // The key scrolls back to the top, where the progress and a failure are shown.
   return (

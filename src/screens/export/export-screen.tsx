@@ -16,7 +16,7 @@ export function ExportScreen(): ReactElement {
 
   return (
     <Screen>
-      <ScreenHeader title={t('export.title')} onBack={() => navigation.goBack()} />
+      <ScreenHeader title={t('export.title')} onBack={navigation.goBack} />
       {result ? <SaveExportStep result={result} /> : <CreateExportStep onCreated={setResult} />}
     </Screen>
   );

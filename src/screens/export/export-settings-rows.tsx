@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Notice } from '@/components/molecules/notice';
 import { ListRow } from '@/components/molecules/list-row';
+import { Notice } from '@/components/molecules/notice';
 import { SPACING } from '@/constants/theme';
 import { sumItemCounts } from '@/lib/archive/archive-format';
 import { formatFileSize } from '@/lib/share/file-size';

@@ -25,7 +25,7 @@ interface SaveExportStepProps {
 export function SaveExportStep({ result }: SaveExportStepProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { savedPaths, isBusy, error, saveParts, sharePart } = useExportDelivery(result);
+  const { savedPaths, isSaving, error, saveParts, sharePart } = useExportDelivery(result);
   const getErrorMessage = useTransferErrorMessage();
   const { parts, missingFileCount } = result;
   const onlyPart = parts.length === 1 ? parts[0] : undefined;
@@ -53,7 +53,7 @@ export function SaveExportStep({ result }: SaveExportStepProps): ReactElement {
     <Button label={t('common.done')} onPress={() => navigation.goBack()} />
   ) : (
     <>
-      <Button label={t('export.save')} icon="category" isBusy={isBusy} onPress={saveParts} />
+      <Button label={t('export.save')} icon="category" isBusy={isSaving} onPress={saveParts} />
       {onlyPart && (
         <Button
           label={t('export.share')}

@@ -15,7 +15,7 @@ import { settingsChanged } from '@/store/settings-slice';
 
 interface ExportDelivery {
   savedPaths: readonly string[];
-  isBusy: boolean;
+  isSaving: boolean;
   error: unknown;
   saveParts(): void;
   sharePart(path: string): void;
@@ -29,6 +29,7 @@ export function useExportDelivery({ directory, exportedAt, parts }: ExportResult
   const confirm = useConfirm();
   const { progress, error, runTask } = useLongTask();
   const [savedPaths, setSavedPaths] = useState<readonly string[]>([]);
+  const [destination, setDestination] = useState<'directory' | 'app' | null>(null);
   const isSharedRef = useRef(false);
 
   useEffect(
@@ -48,11 +49,13 @@ export function useExportDelivery({ directory, exportedAt, parts }: ExportResult
   }
 
   async function saveParts(): Promise<void> {
+    setDestination('directory');
     const paths = parts.map((part) => part.path);
     if (await services.shareService.saveFiles(paths)) markSaved(paths);
   }
 
   async function sharePart(path: string): Promise<void> {
+    setDestination('app');
     isSharedRef.current = true;
     await services.shareService.shareFile(path, 'zip');
     // The share sheet closes the same way when it is cancelled, so only the user knows.
@@ -61,7 +64,7 @@ export function useExportDelivery({ directory, exportedAt, parts }: ExportResult
 
   return {
     savedPaths,
-    isBusy: progress !== null,
+    isSaving: progress !== null && destination === 'directory',
     error,
     saveParts: () => void runTask(saveParts),
     sharePart: (path) => void runTask(() => sharePart(path)),

@@ -32,6 +32,7 @@ export function ChooseArchiveStep({
   const failure = refusalCode
     ? t(`restore.refusals.${refusalCode}`, { returnObjects: true })
     : { title: t('restore.openFailed'), message: getErrorMessage(error) };
+  useAnnouncement(isOpening ? t('restore.opening.title') : null);
   useAnnouncement(error === null ? null : failure.title);
 
   if (isOpening) {

@@ -7,6 +7,8 @@ import { FileCard } from '@/components/molecules/file-card';
 import { Notice } from '@/components/molecules/notice';
 import { ScreenBody } from '@/components/molecules/screen-body';
 import { LibraryContents } from '@/components/organisms/library-contents';
+import { useAnnouncement } from '@/hooks/use-announcement';
+import { useDoubleTapGuard } from '@/hooks/use-double-tap-guard';
 import { useTransferErrorMessage } from '@/hooks/use-transfer-error-message';
 import type { OpenedArchive } from '@/lib/archive/open-archive';
 import { formatFileSize } from '@/lib/share/file-size';
@@ -30,16 +32,24 @@ export function PreviewArchiveStep({
 }: PreviewArchiveStepProps): ReactElement {
   const { t } = useTranslation();
   const getErrorMessage = useTransferErrorMessage();
+  const guardPress = useDoubleTapGuard();
   const { exportedAt, partNumber, partCount } = archive.manifest;
   const isRunning = progress !== null;
-  const details = `${formatFileSize(archive.size)} · ${dayjs(exportedAt).format('D MMM YYYY, HH:mm')}`;
+  const title = isRunning ? t('restore.restoring') : archive.name;
+  const exportTime = dayjs(exportedAt).format(t('dates.dateTimeWithYear'));
+  const details = `${formatFileSize(archive.size)} · ${exportTime}`;
+  useAnnouncement(title);
 
   const footer = isRunning ? (
-    <Button label={t('common.cancel')} variant="secondary" onPress={onCancel} />
+    <Button label={t('common.cancel')} variant="secondary" onPress={() => guardPress(onCancel)} />
   ) : (
     <>
-      <Button label={t('restore.start')} icon="download" onPress={onRestore} />
-      <Button label={t('restore.chooseAnother')} variant="plain" onPress={onChoose} />
+      <Button label={t('restore.start')} icon="download" onPress={() => guardPress(onRestore)} />
+      <Button
+        label={t('restore.chooseAnother')}
+        variant="plain"
+        onPress={() => guardPress(onChoose)}
+      />
     </>
   );
 
@@ -50,7 +60,7 @@ export function PreviewArchiveStep({
         <Notice tone="danger" title={t('restore.failed')} message={getErrorMessage(error)} />
       )}
       <FileCard
-        title={isRunning ? t('restore.restoring') : archive.name}
+        title={title}
         details={isRunning ? t('transfer.keepOpen') : details}
         progress={progress}
       />

@@ -20,7 +20,7 @@ export function RestoreScreen(): ReactElement {
 
   return (
     <Screen>
-      <ScreenHeader title={t('restore.title')} onBack={() => navigation.goBack()} />
+      <ScreenHeader title={t('restore.title')} onBack={navigation.goBack} />
       {(state.step === 'choose' || state.step === 'open') && (
         <ChooseArchiveStep isOpening={state.step === 'open'} error={error} onChoose={chooseFile} />
       )}

@@ -41,7 +41,7 @@ export function RestoreSummaryStep({
   const footer = (
     <>
       <Button
-        label={t('restore.showItems')}
+        label={t('common.goHome')}
         onPress={() => navigation.navigate('Tabs', { screen: 'Home' }, { pop: true })}
       />
       {partCount > 1 && (

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/atoms/app-text';
 import { ListRow } from '@/components/molecules/list-row';
+import { useAction } from '@/hooks/use-action';
 import { useMenu } from '@/hooks/use-menu';
 import { countRemainingQuestions } from '@/lib/quota/quota';
 import { abbreviateText, collapseWhitespace } from '@/lib/text/length';
@@ -80,6 +81,7 @@ export function AIStatusRow(): ReactElement {
 export function AppearanceRow(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const runAction = useAction();
   const showMenu = useMenu();
   const currentAppearance = useAppSelector((state) => state.settings.appearance);
 
@@ -94,7 +96,7 @@ export function AppearanceRow(): ReactElement {
       icon="appearance"
       title={t('settings.appearance')}
       value={t(`settings.appearances.${currentAppearance}`)}
-      onPress={() => showMenu({ title: t('settings.appearance'), options })}
+      onPress={() => runAction(() => showMenu({ title: t('settings.appearance'), options }))}
     />
   );
 }

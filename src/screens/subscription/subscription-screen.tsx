@@ -14,6 +14,7 @@ import { Screen } from '@/components/molecules/screen';
 import { ScreenBody } from '@/components/molecules/screen-body';
 import { ScreenHeader } from '@/components/molecules/screen-header';
 import { SPACING } from '@/constants/theme';
+import { useAction } from '@/hooks/use-action';
 import { useDependencies } from '@/hooks/use-dependencies';
 import { useOverlays } from '@/hooks/use-overlays';
 import { BillingNotice } from '@/screens/paywall/billing-notice';
@@ -48,14 +49,15 @@ export function SubscriptionScreen(): ReactElement {
   const navigation = useNavigation();
   const { billing } = useDependencies().services;
   const { showToast } = useOverlays();
+  const runAction = useAction();
   const openPaywall = usePaywall();
   const isPremium = useAppSelector(selectIsPremium);
   const { runningAction, result, restore } = useBillingActions();
   // A purchase or a lapse since the restore makes its message untrue.
   const isResultStale = result === (isPremium ? 'nothingToRestore' : 'restored');
 
-  function openManagement(): void {
-    billing
+  function openManagement(): Promise<void> {
+    return billing
       .openSubscriptionManagement()
       .catch(() => showToast(t('subscription.results.storeUnreachable')));
   }
@@ -87,7 +89,7 @@ export function SubscriptionScreen(): ReactElement {
             icon="settings"
             title={t('subscription.manage')}
             subtitle={t('subscription.manageHint')}
-            onPress={openManagement}
+            onPress={() => runAction(openManagement)}
           />
         </ListGroup>
       </ScreenBody>
