@@ -54,9 +54,15 @@ export function RewardedAdScreen({ onClose }: { onClose(rewarded: boolean): void
         <View style={styles.progress}>
           <ProgressBar label={t('houseAd.progress')} progress={elapsedSec / DURATION_SEC} />
         </View>
-        <AppText role="timer" variant="mono" style={styles.countdown}>
-          {t('houseAd.countdown', { seconds: DURATION_SEC - elapsedSec })}
-        </AppText>
+        <View style={styles.countdown}>
+          {isComplete ? (
+            <Icon name="checkCircle" size={20} color="success" />
+          ) : (
+            <AppText role="timer" variant="mono">
+              {t('houseAd.countdown', { seconds: DURATION_SEC - elapsedSec })}
+            </AppText>
+          )}
+        </View>
         <IconButton icon="close" label={t('houseAd.close')} onPress={closeAd} />
       </View>
       <ScreenBody footer={footer} contentStyle={styles.content}>
@@ -94,7 +100,7 @@ const styles = StyleSheet.create({
     paddingRight: 6,
   },
   progress: { flex: 1, paddingHorizontal: SPACING.md },
-  countdown: { minWidth: 32, textAlign: 'right' },
+  countdown: { minWidth: 32, alignItems: 'flex-end' },
   content: { alignItems: 'center', justifyContent: 'center' },
   illustration: { marginBottom: SPACING.xxxl },
   disc: {

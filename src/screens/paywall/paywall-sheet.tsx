@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/atoms/app-text';
 import { Button } from '@/components/atoms/button';
@@ -13,10 +13,14 @@ import { selectIsPremium } from '@/store/subscription/entitlement-slice';
 
 import { PremiumOffer } from './premium-offer';
 
+/** In a narrower window a display heading wraps, and pushes the renewal terms out of view. */
+const MIN_DISPLAY_HEADING_WIDTH = 360;
+
 export function PaywallSheet({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useTranslation();
   const isPremium = useAppSelector(selectIsPremium);
   const title = t(isPremium ? 'paywall.successTitle' : 'paywall.title');
+  const isNarrow = useWindowDimensions().width < MIN_DISPLAY_HEADING_WIDTH;
   useAnnouncement(title);
 
   return (
@@ -35,7 +39,7 @@ export function PaywallSheet({ onClose }: { onClose(): void }): ReactElement {
         <AppText variant="overline" color={isPremium ? 'success' : 'textSecondary'}>
           {t('paywall.overline')}
         </AppText>
-        <AppText role="heading" variant="display">
+        <AppText role="heading" variant={isNarrow ? 'title' : 'display'}>
           {title}
         </AppText>
       </View>
