@@ -39,6 +39,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         return (
           <Touchable
             key={route.key}
+            testID={`tab-${name}`}
             role="tab"
             aria-selected={isSelected}
             onPress={selectTab}
