@@ -85,6 +85,20 @@ describe('composePageText', () => {
         '- order paper for the second floor\n- book room four for the workshop\n- call the supplier',
     },
     {
+      name: 'joins the last line of a sentence that starts with a figure',
+      picture: `
+        Submit your receipts within
+        30 days of the expense.`,
+      expected: 'Submit your receipts within 30 days of the expense.',
+    },
+    {
+      name: 'keeps the lines of a list of quantities',
+      picture: `
+        12 boxes of printer paper
+        3 toner cartridges`,
+      expected: '12 boxes of printer paper\n3 toner cartridges',
+    },
+    {
       name: 'keeps the break after a hyphen',
       picture: `
         Send the form to claim a reim-

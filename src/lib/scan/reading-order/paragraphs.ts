@@ -30,6 +30,8 @@ const FIRST_WORD = new RegExp(`^(?:[${UNSPACED}]|\\S+)`, 'u');
 const LOWER_CASE_START = /^\p{Ll}/u;
 /** A lower-case letter, or a letter of a script that has no capitals. */
 const CONTINUATION_START = /^[\p{Ll}\p{Lo}]/u;
+/** Such as `30 days of the expense.` An entry of a list that starts with a figure has no full stop. */
+const FIGURE_SENTENCE_END = /^\p{Sc}?\d[\d.,%]* \p{Ll}.*\.$/u;
 const HYPHENATED_END = /\p{L}-$/u;
 
 export function isListItem(line: TextBox): boolean {
@@ -138,5 +140,8 @@ export function unwrapParagraph(paragraph: readonly TextBox[]): TextBox[] {
     (line, index) => isWrapped(paragraph, index) && continuesSentence(line),
   );
   const isRunningText = continuations.length >= MIN_CONTINUATION_SHARE * (paragraph.length - 1);
-  return joinWrappedLines(paragraph, (line) => isRunningText || LOWER_CASE_START.test(line.text));
+  return joinWrappedLines(
+    paragraph,
+    ({ text }) => isRunningText || LOWER_CASE_START.test(text) || FIGURE_SENTENCE_END.test(text),
+  );
 }
