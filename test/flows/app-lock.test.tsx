@@ -5,6 +5,7 @@ import { listDrafts } from '@/lib/drafts/list-drafts';
 
 import { advanceTime } from '../advance-time';
 import { createTestServices } from '../create-test-services';
+import { FIXED_PAGE_TEXT } from '../fakes/fake-local-ai';
 import { FIXED_TRANSCRIPT } from '../fakes/recording-fakes';
 import { createCachedPhoto } from '../fakes/scan-fakes';
 import { renderApp } from '../render-app';
@@ -169,19 +170,35 @@ it.each([true, false])('hides content in the app switcher if lockEnabled (%s)', 
   expect(screen.queryAllByText(TITLE)).toHaveLength(isOn ? 0 : 1);
 });
 
-it('imports each distinct share once, and only after the unlock', async () => {
-  const services = createServicesWith({ outcome: 'cancelled' });
-  const { library, changeLifecycle, unlock } = await launchWithLock({ services });
-
-  for (const label of ['agenda', 'board', 'board', 'board']) {
-    await changeLifecycle('background');
-    services.shareInbox.deliverShare({ files: [createCachedPhoto(services.fileStore, label)] });
-    await changeLifecycle('active');
+describe('a share that arrives while the app is locked', () => {
+  async function sharePhotos(labels: string[]) {
+    const services = createServicesWith({ outcome: 'cancelled' });
+    const app = await launchWithLock({ services });
+    for (const label of labels) {
+      await app.changeLifecycle('background');
+      services.shareInbox.deliverShare({ files: [createCachedPhoto(services.fileStore, label)] });
+      await app.changeLifecycle('active');
+    }
+    return app;
   }
-  expect(await listDrafts(library.database)).toEqual([]);
-  await unlock();
 
-  expect(await listDrafts(library.database)).toMatchObject([{ pageCount: 1 }, { pageCount: 1 }]);
+  it('opens in the editor only after the unlock, however often it was delivered', async () => {
+    const { unlock } = await sharePhotos(['board', 'board', 'board']);
+    expect(screen.queryByLabelText('Text', { includeHiddenElements: true })).toBeNull();
+
+    await unlock();
+
+    expect(screen.getByLabelText('Text')).toHaveDisplayValue(FIXED_PAGE_TEXT);
+  });
+
+  it('is a draft after a kill, even when a later share replaced it in the inbox', async () => {
+    const { services, view } = await sharePhotos(['agenda', 'board']);
+    view.unmount();
+
+    const { library } = await renderApp({ services });
+
+    expect(await listDrafts(library.database)).toMatchObject([{ pageCount: 1 }, { pageCount: 1 }]);
+  });
 });
 
 describe('the App lock switch', () => {

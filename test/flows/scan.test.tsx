@@ -1,7 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
-import { listDrafts } from '@/lib/drafts/list-drafts';
 import { readDraft } from '@/lib/drafts/draft-rows';
+import { listDrafts } from '@/lib/drafts/list-drafts';
 
 import { advanceTime, waitForScreen } from '../advance-time';
 import { createTestServices } from '../create-test-services';
@@ -24,6 +24,14 @@ async function openScan({ photoCount = 0, camera = {} } = {}) {
   return app;
 }
 
+/** The second tap lands on the control that has replaced the first. */
+async function doubleTapButton(firstName: string, secondName: string) {
+  fireEvent.press(screen.getByRole('button', { name: firstName }));
+  await advanceTime(150);
+  fireEvent.press(screen.getByRole('button', { name: secondName }));
+  await waitForScreen();
+}
+
 describe('the camera', () => {
   it('starts when the user returns with the permission granted', async () => {
     const { services, changeLifecycle } = await openScan({ camera: { permission: 'denied' } });
@@ -39,6 +47,15 @@ describe('the camera', () => {
     await openScan({ camera: { isPresent: false } });
 
     expect(screen.getByText('No camera is available')).toBeOnTheScreen();
+  });
+
+  it('starts on Try again once it is free', async () => {
+    const { services, press } = await openScan({ camera: { isPresent: false } });
+    services.camera.isPresent = true;
+
+    await press('Try again');
+
+    expect(screen.getByRole('button', { name: 'Take photo' })).toBeEnabled();
   });
 
   it('is off, with its torch, while the app is in the background', async () => {
@@ -60,6 +77,15 @@ describe('pages', () => {
     await app.pressInOrder('Remove page 1', 'Remove');
 
     expect(await readPageLabels(app)).toEqual(['photo 4', 'photo 2']);
+  });
+
+  it('stay in the retake after a double tap on Retake', async () => {
+    const { press } = await openScan({ photoCount: 1 });
+    await press('Page 1');
+
+    await doubleTapButton('Retake', 'Cancel');
+
+    expect(screen.getByText('Retake page 1')).toBeOnTheScreen();
   });
 
   it('are offered again after a kill', async () => {
@@ -120,6 +146,26 @@ describe('recognition', () => {
 
     expect(screen.getByRole('progressbar', { name: 'Reading page 2 of 2' })).toBeOnTheScreen();
     expect(screen.getByText(/No text could be read on page 1/)).toBeOnTheScreen();
+  });
+
+  it('keeps the screen on until it ends', async () => {
+    const { services } = await startWithFailedFirstPage();
+    expect(services.wakeLock.holderCount).toBe(1);
+
+    await advanceTime(5_000);
+
+    expect(services.wakeLock.holderCount).toBe(0);
+  });
+
+  it('is not cancelled by a double tap on Done', async () => {
+    const { services } = await openScan({ photoCount: 1 });
+    jest
+      .spyOn(services.localAI, 'recognise')
+      .mockImplementation(() => new Promise((resolve) => setTimeout(resolve, 300, [])));
+
+    await doubleTapButton('Done · 1', 'Cancel');
+
+    expect(screen.getByRole('button', { name: 'Save' })).toBeOnTheScreen();
   });
 
   it('returns to the pages on Cancel', async () => {

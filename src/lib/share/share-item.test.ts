@@ -2,9 +2,9 @@ import { getMediaPaths } from '@/lib/items/item-content';
 import { readItemContent } from '@/lib/items/read-item';
 import { encodeWav } from '@/lib/recording/wav';
 
-import { listTemporaryPaths } from '../../../test/archive-helpers';
 import { createTestLibrary, type TestLibrary } from '../../../test/create-test-library';
 import { FakeShareService } from '../../../test/fakes/transfer-fakes';
+import { listTemporaryPaths } from '../../../test/library-state';
 import { seedItem, type ItemSeed } from '../../../test/seed-item';
 import { shareItem, type ItemFileType } from './share-item';
 import { SHARED_FILE_LIFETIME_MS } from './temporary-directory';
