@@ -36,7 +36,26 @@ async function launchJoiningApp() {
   return { ...app, cloud };
 }
 
+it('offers the same recovery code when set-up is started again after Back', async () => {
+  const { pressInOrder } = await renderApp();
+  await pressInOrder('Settings', /^Cloud sync/, 'Set up sync');
+  const firstCode: string = screen.getByText(CODE_PATTERN).props.children;
+
+  await pressInOrder('Back', 'Set up sync');
+
+  expect(screen.getByText(firstCode)).toBeOnTheScreen();
+});
+
 describe('joining', () => {
+  it('asks before Back discards a typed code', async () => {
+    const { fill, pressInOrder } = await launchJoiningApp();
+    await fill('Recovery code', '5R94 C1KR');
+
+    await pressInOrder('Back', 'Keep typing');
+
+    expect(screen.getByLabelText('Recovery code')).toHaveDisplayValue('5R94 C1KR');
+  });
+
   it('returns to the start of set-up on Back', async () => {
     const { press } = await launchJoiningApp();
 
@@ -153,12 +172,16 @@ describe('turning off', () => {
 });
 
 describe('Delete all data', () => {
+  async function confirmDeletion({ press, fill }: Awaited<ReturnType<typeof renderApp>>) {
+    await press('Delete all data');
+    await fill('Type DELETE to confirm', 'DELETE');
+    await press('Delete everything');
+  }
+
   async function openRemovalSheet() {
     const app = await launchSyncedApp();
     await advanceTime(CHANGE_DELAY_MS);
-    await app.press('Delete all data');
-    await app.fill('Type DELETE to confirm', 'DELETE');
-    await app.press('Delete everything');
+    await confirmDeletion(app);
     return app;
   }
 
@@ -173,6 +196,15 @@ describe('Delete all data', () => {
 
     expect([...cloud.keys()]).toEqual(expectedPaths);
     expect(await readRecoveryCode(services)).toBeNull();
+  });
+
+  it('does not promise a current cloud copy while sync is off', async () => {
+    const app = await launchSyncedApp();
+    await app.press('Cloud sync', 'switch');
+
+    await confirmDeletion(app);
+
+    expect(screen.getByText(/holds an older copy of your library, or none/)).toBeOnTheScreen();
   });
 
   it('removes the cloud copy on request', async () => {

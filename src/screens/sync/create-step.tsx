@@ -30,14 +30,6 @@ export function CreateStep({ recoveryCode, onCreate, onBack }: CreateStepProps):
   const footer = (
     <>
       {errorMessage && <Notice tone="danger" message={errorMessage} />}
-      <ListGroup>
-        <ListRow
-          title={t('sync.create.saved')}
-          control={
-            <Toggle label={t('sync.create.saved')} isOn={isCodeSaved} onChange={setIsCodeSaved} />
-          }
-        />
-      </ListGroup>
       <Button
         label={t('sync.create.confirm')}
         isDisabled={!isCodeSaved}
@@ -51,6 +43,15 @@ export function CreateStep({ recoveryCode, onCreate, onBack }: CreateStepProps):
     <ScreenBody footer={footer}>
       <PageHeading title={t('sync.create.title')} message={t('sync.create.message')} />
       <RecoveryCodeCard code={recoveryCode} />
+      {/* In the footer, this could cover the end of the code that it asks about. */}
+      <ListGroup>
+        <ListRow
+          title={t('sync.create.saved')}
+          control={
+            <Toggle label={t('sync.create.saved')} isOn={isCodeSaved} onChange={setIsCodeSaved} />
+          }
+        />
+      </ListGroup>
     </ScreenBody>
   );
 }

@@ -83,6 +83,7 @@ export function JoinStep({ onJoin, onErase, onBack }: JoinStepProps): ReactEleme
           length: typedLength,
           maxLength: RECOVERY_CODE_LENGTH,
         })}
+        placeholder={t('sync.join.placeholder')}
         value={code}
         error={join.errorMessage}
         editable={!erase.isBusy}
@@ -98,7 +99,6 @@ export function JoinStep({ onJoin, onErase, onBack }: JoinStepProps): ReactEleme
         onSubmitEditing={submitCode}
         style={styles.input}
       />
-      <Notice icon="merge" message={t('sync.join.merge')} />
       {erase.errorMessage && <Notice tone="danger" message={erase.errorMessage} />}
       <Button
         label={t(erase.isBusy ? 'sync.join.erasing' : 'sync.join.lost')}
@@ -111,4 +111,4 @@ export function JoinStep({ onJoin, onErase, onBack }: JoinStepProps): ReactEleme
   );
 }
 
-const styles = StyleSheet.create({ input: { minHeight: 124, fontFamily: FONTS.monoMedium } });
+const styles = StyleSheet.create({ input: { minHeight: 96, fontFamily: FONTS.monoMedium } });
