@@ -1,9 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { readWorkProfile } from '@/lib/profile/work-profile';
+import { EMPTY_WORK_PROFILE, readWorkProfile, saveWorkProfile } from '@/lib/profile/work-profile';
+import { libraryChanged } from '@/store/lifecycle-slice';
 import { questionAnswered } from '@/store/quota/quota-thunks';
 
-import { advanceTime } from '../advance-time';
+import { advanceTime, waitForScreen } from '../advance-time';
 import { createTestServices } from '../create-test-services';
 import { renderApp } from '../render-app';
 
@@ -79,6 +80,22 @@ describe('Settings', () => {
     expect(screen.getByText('Shorten this to 1,000 characters or fewer.')).toBeOnTheScreen();
     expect(screen.getByLabelText('Duties')).toHaveDisplayValue('a'.repeat(1_001));
     expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+  });
+
+  it('keeps duties that arrive by sync while the role is being edited', async () => {
+    const { pressInOrder, fill, library, store } = await renderApp();
+    await pressInOrder('Settings', /^Work profile/);
+    await fill('Role', 'Team lead');
+    await saveWorkProfile(library, { ...EMPTY_WORK_PROFILE, duties: 'Tenders' });
+    await act(async () => store.dispatch(libraryChanged()));
+    await waitForScreen();
+
+    await pressInOrder('Save');
+
+    expect(await readWorkProfile(library.database)).toMatchObject({
+      role: 'Team lead',
+      duties: 'Tenders',
+    });
   });
 
   it('asks before leaving an edited profile', async () => {

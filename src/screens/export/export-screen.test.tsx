@@ -5,8 +5,8 @@ import { createAppRuntime } from '@/store/create-store';
 import { selectIsOnlyCopy } from '@/store/transfer-api';
 
 import { advanceTime } from '../../../test/advance-time';
-import { listTemporaryPaths } from '../../../test/archive-helpers';
 import { createTestServices } from '../../../test/create-test-services';
+import { listTemporaryPaths } from '../../../test/library-state';
 import { renderInStack } from '../../../test/render-in-stack';
 import { seedItem } from '../../../test/seed-item';
 import { ExportScreen } from './export-screen';

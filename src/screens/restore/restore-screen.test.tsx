@@ -4,9 +4,10 @@ import { strToU8 } from 'fflate';
 import { createAppRuntime } from '@/store/create-store';
 import { selectIsOnlyCopy } from '@/store/transfer-api';
 
-import { exportBytes, listItems, listTemporaryPaths } from '../../../test/archive-helpers';
 import { createTestLibrary } from '../../../test/create-test-library';
 import { createTestServices } from '../../../test/create-test-services';
+import { exportBytes } from '../../../test/export-and-restore';
+import { listItems, listTemporaryPaths } from '../../../test/library-state';
 import { renderInStack } from '../../../test/render-in-stack';
 import { seedItem } from '../../../test/seed-item';
 import { RestoreScreen } from './restore-screen';
@@ -27,6 +28,7 @@ async function renderAndChooseFile(bytes: Uint8Array) {
     pressButton,
     store: runtime.store,
     fileStore: services.fileStore,
+    archivePicker: services.archivePicker,
     library: runtime.dependencies.library,
   };
 }
@@ -77,6 +79,20 @@ it('names damage that is found only while restoring', async () => {
   await pressButton('Restore');
 
   expect(screen.getByText('This file is damaged')).toBeOnTheScreen();
+});
+
+it('opens no file picker after a double tap on Cancel', async () => {
+  const { pressButton, fileStore, archivePicker } = await renderAndChooseFile(await createExport());
+  const pickArchive = jest.spyOn(archivePicker, 'pickArchive');
+  jest
+    .spyOn(fileStore, 'getFreeBytes')
+    .mockImplementation(() => new Promise((resolve) => setTimeout(() => resolve(1e9), 600)));
+  await pressButton('Restore', 500);
+  await pressButton('Cancel', 150);
+
+  await pressButton('Choose another file');
+
+  expect(pickArchive).not.toHaveBeenCalled();
 });
 
 it('restores the same file once space has been freed', async () => {
