@@ -4,9 +4,17 @@ import { CodedError } from '@/services/coded-error';
 import type { ByteRange, FileStore } from '@/services/file-store';
 
 import type { StorageFaults } from './storage-faults';
+import { createWorkerClient } from './worker-client';
 
 /** Fails to load as an image or as audio, without a request. */
 const MISSING_FILE_URI = 'data:,';
+/** Receives a new file's bytes, so that a reload leaves no partial file under the real name. */
+const STAGING_FILE_NAME = '.staging';
+
+/** TypeScript's DOM types lack `move`. */
+interface MovableFileHandle extends FileSystemFileHandle {
+  move(name: string): Promise<void>;
+}
 
 /**
  * Keeps each file in one directory of the origin private file system, named by its encoded path.
@@ -16,6 +24,7 @@ export class BrowserFileStore implements FileStore {
   private readonly entries = new Map<string, { file: File; uri: string }>();
   /** A `File` is unreadable once its file has changed, so reads wait for writes. */
   private readonly mutex = new Mutex();
+  private readonly callWorker = createWorkerClient(new Worker('/file-worker.js'));
 
   private constructor(
     private readonly directory: FileSystemDirectoryHandle,
@@ -28,7 +37,7 @@ export class BrowserFileStore implements FileStore {
   ): Promise<BrowserFileStore> {
     const store = new BrowserFileStore(directory, faults);
     for await (const handle of directory.values()) {
-      if (handle.kind === 'file') await store.addEntry(handle as FileSystemFileHandle);
+      if (handle.name !== STAGING_FILE_NAME) await store.addEntry(handle as FileSystemFileHandle);
     }
     return store;
   }
@@ -52,22 +61,22 @@ export class BrowserFileStore implements FileStore {
   async writeBytes(path: string, bytes: Uint8Array): Promise<void> {
     this.assertFreeSpace();
     const blob = new Blob([new Uint8Array(bytes)]);
-    await this.mutex.runExclusive(() => this.writeBlob(path, blob));
+    await this.mutex.runExclusive(() => this.replaceFile(path, blob));
   }
 
   async appendBytes(path: string, bytes: Uint8Array): Promise<void> {
     this.assertFreeSpace();
-    const blob = new Blob([new Uint8Array(bytes)]);
+    const bytesCopy = bytes.slice();
     await this.mutex.runExclusive(() =>
-      this.writeBlob(path, blob, this.entries.get(path)?.file.size),
+      this.writeInPlace(path, this.entries.get(path)?.file.size ?? 0, bytesCopy),
     );
   }
 
   overwriteBytes(path: string, offset: number, bytes: Uint8Array): Promise<void> {
-    const blob = new Blob([new Uint8Array(bytes)]);
+    const bytesCopy = bytes.slice();
     return this.mutex.runExclusive(() => {
-      this.getFile(path);
-      return this.writeBlob(path, blob, offset);
+      this.assertFileExists(path);
+      return this.writeInPlace(path, offset, bytesCopy);
     });
   }
 
@@ -78,18 +87,23 @@ export class BrowserFileStore implements FileStore {
       throw new CodedError('fileMissing', `The sourceUri for ${path} does not exist`);
     }
     const blob = await response.blob();
-    await this.mutex.runExclusive(() => this.writeBlob(path, blob));
+    await this.mutex.runExclusive(() => this.replaceFile(path, blob));
   }
 
   moveFile(sourcePath: string, destinationPath: string): Promise<void> {
     return this.mutex.runExclusive(async () => {
-      await this.writeBlob(destinationPath, this.getFile(sourcePath));
-      await this.removeFile(sourcePath);
+      this.assertFileExists(sourcePath);
+      await this.moveHandle(await this.openHandle(encodeURIComponent(sourcePath)), destinationPath);
+      this.removeEntry(sourcePath);
     });
   }
 
   deleteFile(path: string): Promise<void> {
-    return this.mutex.runExclusive(() => this.removeFile(path));
+    return this.mutex.runExclusive(async () => {
+      if (!this.entries.has(path)) return;
+      this.removeEntry(path);
+      await this.directory.removeEntry(encodeURIComponent(path));
+    });
   }
 
   async listFiles(directory: string): Promise<string[]> {
@@ -114,6 +128,10 @@ export class BrowserFileStore implements FileStore {
     if (this.faults.disk === 'full') throw new CodedError('diskFull', 'The Disk switch is "full"');
   }
 
+  private assertFileExists(path: string): void {
+    this.getFile(path);
+  }
+
   private listDescendants(directory: string): string[] {
     return [...this.entries.keys()].filter((path) => path.startsWith(`${directory}/`));
   }
@@ -124,12 +142,24 @@ export class BrowserFileStore implements FileStore {
     return entry.file;
   }
 
-  /** Replaces the file, or with a `position`, writes into it. */
-  private async writeBlob(path: string, data: Blob, position?: number): Promise<void> {
-    const handle = await this.directory.getFileHandle(encodeURIComponent(path), { create: true });
-    const stream = await handle.createWritable({ keepExistingData: position !== undefined });
-    await stream.write({ type: 'write', position, data });
-    await stream.close();
+  private openHandle(name: string): Promise<FileSystemFileHandle> {
+    return this.directory.getFileHandle(name, { create: true });
+  }
+
+  private async moveHandle(handle: FileSystemFileHandle, path: string): Promise<void> {
+    await (handle as MovableFileHandle).move(encodeURIComponent(path));
+    await this.addEntry(handle);
+  }
+
+  private async replaceFile(path: string, blob: Blob): Promise<void> {
+    const handle = await this.openHandle(STAGING_FILE_NAME);
+    await blob.stream().pipeTo(await handle.createWritable());
+    await this.moveHandle(handle, path);
+  }
+
+  private async writeInPlace(path: string, position: number, bytes: Uint8Array): Promise<void> {
+    const handle = await this.openHandle(encodeURIComponent(path));
+    await this.callWorker('write', handle, position, bytes);
     await this.addEntry(handle);
   }
 
@@ -140,8 +170,8 @@ export class BrowserFileStore implements FileStore {
     this.entries.set(path, { file, uri: URL.createObjectURL(file) });
   }
 
-  private async removeFile(path: string): Promise<void> {
+  private removeEntry(path: string): void {
     URL.revokeObjectURL(this.getUri(path));
-    if (this.entries.delete(path)) await this.directory.removeEntry(encodeURIComponent(path));
+    this.entries.delete(path);
   }
 }
