@@ -59,6 +59,11 @@ export async function renderApp({
     async pressInOrder(...names: (string | RegExp)[]) {
       for (const name of names) await press(name);
     },
+    /** Finds the tab by its test id, because its role and name differ between the platforms. */
+    async selectTab(name: string) {
+      await user.press(screen.getByTestId(`tab-${name}`));
+      await waitForScreen();
+    },
     /** Replaces the text of the input that has `label`. */
     async fill(label: string, text: string) {
       await user.paste(screen.getByLabelText(label), text);

@@ -83,12 +83,12 @@ it('3. scans, records and saves in airplane mode, and sends no content', async (
 it('4. saves a note as unsupported, finds it by keyword and disables Meaning in an unsupported language', async () => {
   const services = createTestServices();
   services.localAI.availability = { isAvailable: false, reason: 'languageNotSupported' };
-  const { press, pressInOrder, fill, library } = await renderApp({ services });
+  const { press, pressInOrder, selectTab, fill, library } = await renderApp({ services });
   await press('New note');
   await fill('Text', 'Order more toner');
   await pressInOrder('Save', 'Back');
 
-  await press('Search', 'tab');
+  await selectTab('Search');
   await fill('Search your items', 'toner');
 
   expect(await listRecentItems(library.database, 0)).toMatchObject([{ aiStatus: 'unsupported' }]);
