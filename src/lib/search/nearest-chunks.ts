@@ -28,11 +28,12 @@ async function scoreChunksWhere(
   executor: SqlExecutor,
   { modelId, vector }: QueryVector,
   condition: SqlCondition,
+  modelColumn: 'model_id' | '+model_id' = 'model_id',
 ): Promise<ScoredChunk[]> {
   const rows = await executor.query<{ chunkId: number; itemRowId: number; vector: Uint8Array }>(
     `SELECT chunk_id AS chunkId, item_row_id AS itemRowId, vector
      FROM chunk_embeddings JOIN chunk_vectors USING (chunk_id)
-     WHERE model_id = ? AND ${condition.sql}`,
+     WHERE ${modelColumn} = ? AND ${condition.sql}`,
     [modelId, ...condition.parameters],
   );
   return rows.map((row) => ({
@@ -48,10 +49,12 @@ export function scoreChunks(
   query: QueryVector,
   chunkIds: readonly number[],
 ): Promise<ScoredChunk[]> {
-  return scoreChunksWhere(executor, query, {
+  const condition = {
     sql: 'chunk_id IN (SELECT value FROM json_each(?))',
     parameters: [JSON.stringify(chunkIds)],
-  });
+  };
+  // The unary plus makes SQLite look up each id, and not scan all the chunks of the model.
+  return scoreChunksWhere(executor, query, condition, '+model_id');
 }
 
 /** Returns the row ids of the items that pass `filters`, or null when no filter is set. */
@@ -82,8 +85,9 @@ function selectCandidates(index: SignIndex, vector: Vector, rowIds: Set<number> 
   const candidateCount = includedCount > MAX_EXACT_VECTOR_COUNT ? RERANK_COUNT : includedCount;
 
   const idsByDistance: number[][] = Array.from({ length: vector.length + 1 }, () => []);
-  for (let row = 0; row < distances.length; row += 1) {
-    idsByDistance[distances[row]!]?.push(index.chunkIds[row]!);
+  const { chunkIds } = index;
+  for (let row = 0, rowCount = chunkIds.length; row < rowCount; row += 1) {
+    idsByDistance[distances[row]!]?.push(chunkIds[row]!);
   }
   const candidates: number[] = [];
   for (const ids of idsByDistance) {
