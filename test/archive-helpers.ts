@@ -1,2 +1,0 @@
-export { exportBytes } from './export-and-restore';
-export { listItems, listTemporaryPaths } from './library-state';
