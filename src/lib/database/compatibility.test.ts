@@ -13,22 +13,24 @@ import { createTestLibrary } from '../../../test/create-test-library';
 import { createSqliteDatabase } from '../../../test/fakes/sqlite-database';
 import { editItem } from '../../../test/seed-item';
 
-/** Written by the first release. It is never regenerated: later schemas must migrate it. */
-const FIXTURE_PATH = require.resolve('../../../test/fixtures/database-v1.db');
-
 let library;
 
-beforeEach(async () => {
-  const database = createSqliteDatabase(new Sqlite(readFileSync(FIXTURE_PATH)));
-  library = await createTestLibrary({ database });
-});
+/** A fixture is never regenerated: later schemas must migrate it. `setupSql` runs before they do. */
+async function openFixture(version, setupSql = '') {
+  const filePath = require.resolve(`../../../test/fixtures/database-v${version}.db`);
+  const connection = new Sqlite(readFileSync(filePath));
+  connection.exec(setupSql);
+  library = await createTestLibrary({ database: createSqliteDatabase(connection) });
+}
 
 async function searchTitles(text, mode = 'keyword') {
   const { hits } = await searchItems(library, { text, mode, filters: {} }, 0);
   return hits.map((hit) => hit.item.title);
 }
 
-describe('a version 1 database', () => {
+describe.each([1, 2])('a version %i database', (version) => {
+  beforeEach(() => openFixture(version));
+
   it('keeps its items with their media, labels and AI results', async () => {
     const entries = await listRecentItems(library.database, 0);
     const items = await Promise.all(entries.map(({ id }) => readItemDetail(library.database, id)));
@@ -75,31 +77,31 @@ describe('a version 1 database', () => {
     expect((await searchTitles(text, mode))[0]).toBe('Expense policy');
   });
 
-  it('loses an index entry that outlived its row', async () => {
-    const connection = new Sqlite(readFileSync(FIXTURE_PATH));
-    connection.exec(`
-      INSERT INTO item_index (rowid, text) VALUES (99, '${'hotels '.repeat(150)}');
-      UPDATE item_index SET summary = 'changed' WHERE rowid = 99;
-      DELETE FROM item_index WHERE rowid = 99;
-    `);
-
-    library = await createTestLibrary({ database: createSqliteDatabase(connection) });
-
-    expect(await searchTitles('hotels')).toEqual(['Expense policy']);
-  });
-
-  it('finds a label that has a curly apostrophe', async () => {
-    const connection = new Sqlite(readFileSync(FIXTURE_PATH));
-    connection.exec(`UPDATE tags SET name = 'o’clock', name_key = 'o’clock' WHERE name = 'travel'`);
-
-    library = await createTestLibrary({ database: createSqliteDatabase(connection) });
-
-    expect(await findLabelByName(library.database, 'tag', 'o’clock')).not.toBeNull();
-  });
-
   it('accepts an edit', async () => {
     const [{ id }] = await listRecentItems(library.database, 0);
     await editItem(library, id, { body: 'Taxis need a receipt.' });
     expect(await searchTitles('taxis')).toEqual(['Expense policy']);
+  });
+});
+
+describe('the migration to version 2', () => {
+  it('drops an index entry that outlived its row', async () => {
+    await openFixture(
+      1,
+      `INSERT INTO item_index (rowid, text) VALUES (99, '${'hotels '.repeat(150)}');
+       UPDATE item_index SET summary = 'changed' WHERE rowid = 99;
+       DELETE FROM item_index WHERE rowid = 99;`,
+    );
+
+    expect(await searchTitles('hotels')).toEqual(['Expense policy']);
+  });
+
+  it('keeps a label with a curly apostrophe findable by its name', async () => {
+    await openFixture(
+      1,
+      `UPDATE tags SET name = 'o’clock', name_key = 'o’clock' WHERE name = 'travel'`,
+    );
+
+    expect(await findLabelByName(library.database, 'tag', 'o’clock')).not.toBeNull();
   });
 });
