@@ -25,7 +25,7 @@ function createPlatformProject(platform, testMatch) {
     testMatch: [...BOTH_PLATFORM_TESTS, ...testMatch],
     // React's scheduler keeps the setImmediate that it saw at import, so that one must be real.
     fakeTimers: { enableGlobally: true, doNotFake: ['setImmediate'] },
-    setupFiles: ['<rootDir>/test/mock-native-modules.ts'],
+    setupFiles: ['<rootDir>/test/mock-native-modules.ts', '<rootDir>/test/set-phone-dimensions.ts'],
     setupFilesAfterEnv: ['<rootDir>/test/fail-on-console-output.ts'],
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/src/$1',
