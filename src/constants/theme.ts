@@ -89,6 +89,7 @@ export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32
 export const GUTTER = SPACING.lg;
 export const RADII = { chip: 6, tile: 10, card: 14, sheet: 24, full: 999 } as const;
 export const MIN_TARGET_SIZE = 44;
+export const DOUBLE_TAP_INTERVAL_MS = 400;
 
 /** Only floating controls have a shadow. */
 export const FLOATING_SHADOW = '0 6px 18px rgba(40, 56, 79, 0.28)';

@@ -1,18 +1,19 @@
 import { useRef } from 'react';
 
-const DOUBLE_TAP_INTERVAL_MS = 400;
+import { DOUBLE_TAP_INTERVAL_MS } from '@/constants/theme';
 
 /**
  * Returns a function that runs a press handler unless another ran just before. It is for a control
  * that replaces the one under the finger, such as Stop after Start.
  */
 export function useDoubleTapGuard(): (handlePress: () => unknown) => void {
-  const lastPressTime = useRef(-Infinity);
+  const isBlocked = useRef(false);
 
   return (handlePress) => {
-    const now = performance.now();
-    if (now - lastPressTime.current < DOUBLE_TAP_INTERVAL_MS) return;
-    lastPressTime.current = now;
+    if (isBlocked.current) return;
+    isBlocked.current = true;
+    // Unlike a clock reading, a timer also blocks a tap that was queued behind a slow render.
+    setTimeout(() => (isBlocked.current = false), DOUBLE_TAP_INTERVAL_MS);
     handlePress();
   };
 }

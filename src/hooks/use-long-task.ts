@@ -5,7 +5,7 @@ import { getErrorCode } from '@/services/coded-error';
 
 import { useDependencies } from './use-dependencies';
 
-export interface LongTask {
+interface LongTask {
   /** In 0..1 while a task runs, and otherwise null. */
   progress: number | null;
   /** Why the last task failed, or null. A cancellation is not a failure. */

@@ -6,7 +6,7 @@ import { SheetHeader } from '@/components/molecules/sheet-header';
 
 import { useOverlays } from './use-overlays';
 
-export interface MenuOption {
+interface MenuOption {
   label: string;
   description?: string;
   icon?: IconName;

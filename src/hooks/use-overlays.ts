@@ -6,7 +6,7 @@ import { useTheme } from './use-theme';
 
 type SheetRenderer<Result> = (close: (result?: Result) => void) => ReactNode;
 
-export interface Overlays {
+interface Overlays {
   /** Shows a sheet and resolves with the value passed to `close`, or undefined when it is dismissed. */
   openSheet<Result = void>(renderContent: SheetRenderer<Result>): Promise<Result | undefined>;
   showToast(message: string): void;

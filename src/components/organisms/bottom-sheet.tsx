@@ -1,11 +1,11 @@
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Easing, Keyboard, StyleSheet, View } from 'react-native';
 import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
 import { Modalize } from 'react-native-modalize';
 import Animated, { useAnimatedStyle, useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MOTION, RADII, SPACING } from '@/constants/theme';
+import { DOUBLE_TAP_INTERVAL_MS, MOTION, RADII, SPACING } from '@/constants/theme';
 import { useIsCovered } from '@/hooks/use-is-covered';
 import { useTheme } from '@/hooks/use-theme';
 
@@ -49,6 +49,13 @@ export function BottomSheet({
     else modalize.current?.close();
   }, [isOpen, isCovered]);
 
+  // The second tap of a double tap would close the sheet, or press what slides under the finger.
+  const [acceptsTaps, setAcceptsTaps] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setAcceptsTaps(true), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   function handleClose(): void {
     if (!isShown.current) return;
     isShown.current = false;
@@ -71,6 +78,7 @@ export function BottomSheet({
         disableScrollIfPossible={false}
         avoidKeyboardLikeIOS={false}
         FooterComponent={<KeyboardSpacer />}
+        closeOnOverlayTap={acceptsTaps}
         handlePosition="inside"
         modalTopOffset={insets.top}
         openAnimationConfig={animation}
@@ -82,7 +90,15 @@ export function BottomSheet({
         handleStyle={[styles.handle, { backgroundColor: colors.track }]}
         overlayStyle={{ backgroundColor: colors.scrim }}
       >
-        <View style={[styles.content, { paddingBottom: Math.max(insets.bottom, SPACING.xl) }]}>
+        <View
+          style={[
+            styles.content,
+            {
+              paddingBottom: Math.max(insets.bottom, SPACING.xl),
+              pointerEvents: acceptsTaps ? 'auto' : 'none',
+            },
+          ]}
+        >
           {children}
         </View>
       </Modalize>

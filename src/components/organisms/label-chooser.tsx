@@ -53,7 +53,9 @@ export function LabelChooser({
           <ListRow
             key={label.id}
             title={formatLabelName(kind, label.name)}
-            value={<AppText variant="mono">{label.itemCount}</AppText>}
+            value={
+              <AppText variant="mono">{t('common.itemCount', { count: label.itemCount })}</AppText>
+            }
             hasChevron={false}
             onPress={() => onChoose(label)}
           />

@@ -1,4 +1,4 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useEffect } from 'react';
 import { Text } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -45,4 +45,20 @@ it('keeps a toast until the cover is gone', () => {
   removeCover();
 
   expect(screen.getByText('Copied')).toBeOnTheScreen();
+});
+
+it.each([
+  [200, 0],
+  [500, 1],
+])('counts a tap %d ms after a sheet opens as %d presses', (delayMs, expectedPressCount) => {
+  const onPress = jest.fn();
+  const removeCover = renderCovered(({ openSheet }) =>
+    openSheet(() => <Text onPress={onPress}>Delete</Text>),
+  );
+  removeCover();
+  act(() => jest.advanceTimersByTime(delayMs));
+
+  fireEvent.press(screen.getByText('Delete'));
+
+  expect(onPress).toHaveBeenCalledTimes(expectedPressCount);
 });
