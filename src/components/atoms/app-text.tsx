@@ -20,7 +20,8 @@ const MUTED_VARIANTS: readonly TextVariant[] = [
 
 /** Large type scales less, so that a long word still fits a 320 pt screen. */
 export function getMaxFontScale(variant: TextVariant): number {
-  return variant === 'display' ? 1.5 : 2;
+  if (variant === 'display') return 1.5;
+  return variant === 'title' ? 1.75 : 2;
 }
 
 export function AppText({

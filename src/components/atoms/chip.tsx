@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MIN_TARGET_SIZE, RADII, SPACING, type ColorName } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useTheme } from '@/hooks/use-theme';
 
 import { AppText } from './app-text';
@@ -35,6 +36,7 @@ export function Chip({
   trailingIcon,
 }: ChipProps): ReactElement {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const { background, foreground } = TONES[tone];
 
   return (
@@ -46,7 +48,7 @@ export function Chip({
         <AppText
           variant={isSmall ? 'caption' : 'label'}
           color={foreground}
-          numberOfLines={1}
+          numberOfLines={isLargeText ? 2 : 1}
           style={styles.label}
         >
           {label}

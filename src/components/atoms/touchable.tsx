@@ -8,7 +8,7 @@ const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
 const DISABLED_OPACITY = 0.45;
 
-export interface TouchableProps extends Omit<
+interface TouchableProps extends Omit<
   PressableProps,
   'style' | 'children' | 'onPressIn' | 'onPressOut'
 > {

@@ -63,7 +63,7 @@ export function ItemRow({
         {preview !== '' && (
           <HighlightedText
             variant="secondary"
-            numberOfLines={previewLineCount}
+            numberOfLines={previewLineCount * (isLargeText ? 3 : 1)}
             text={preview}
             highlights={previewHighlights}
           />

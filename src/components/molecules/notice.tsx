@@ -8,6 +8,7 @@ import { Icon, type IconName } from '@/components/atoms/icon';
 import { IconButton } from '@/components/atoms/icon-button';
 import { SPACING } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 
 const TONES = {
   neutral: { icon: 'info', color: 'textSecondary' },
@@ -35,11 +36,12 @@ export function Notice({
   children,
 }: NoticeProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   useAnnouncement(tone === 'neutral' ? null : message);
 
   return (
     <Card background="surfaceRecessed" style={styles.notice}>
-      <Icon name={icon ?? TONES[tone].icon} size={20} color={TONES[tone].color} />
+      {!isLargeText && <Icon name={icon ?? TONES[tone].icon} size={20} color={TONES[tone].color} />}
       <View style={styles.content}>
         {title && <AppText variant="label">{title}</AppText>}
         <AppText variant="secondary" color={title ? 'textSecondary' : 'textPrimary'}>
@@ -50,6 +52,7 @@ export function Notice({
       {onDismiss && (
         <IconButton
           icon="close"
+          size={20}
           color="textSecondary"
           label={t('common.dismiss')}
           onPress={onDismiss}

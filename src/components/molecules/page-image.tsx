@@ -32,7 +32,12 @@ export function PageImage({ uri, variant, style }: PageImageProps): ReactElement
       {failedUri === uri ? (
         <>
           <Icon name="fileError" size={isThumbnail ? 20 : 36} color="textSecondary" />
-          <AppText variant={isThumbnail ? 'caption' : 'body'} color="textSecondary" isCentered>
+          <AppText
+            variant={isThumbnail ? 'caption' : 'body'}
+            color="textSecondary"
+            isCentered
+            maxFontSizeMultiplier={1.5}
+          >
             {t(isThumbnail ? 'pages.missing' : 'pages.missingExplanation')}
           </AppText>
         </>

@@ -7,16 +7,19 @@ import { AppText } from '@/components/atoms/app-text';
 import { FadeIn } from '@/components/atoms/fade-in';
 import { FLOATING_SHADOW, GUTTER, RADII, SPACING } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useTheme } from '@/hooks/use-theme';
 
 /** Clears the tallest stack of bottom controls: Home's tab bar, banner and capture bar. */
 const BOTTOM_CLEARANCE = 180;
+const LARGE_TEXT_BOTTOM_CLEARANCE = 200;
 /** Clears a button or the composer above the keyboard. */
 const KEYBOARD_CLEARANCE = 80;
 
 export function Toast({ message }: { message: string }): ReactElement {
   const { colors } = useTheme();
-  const bottom = useSafeAreaInsets().bottom + BOTTOM_CLEARANCE;
+  const clearance = useIsLargeText() ? LARGE_TEXT_BOTTOM_CLEARANCE : BOTTOM_CLEARANCE;
+  const bottom = useSafeAreaInsets().bottom + clearance;
   useAnnouncement(message);
 
   return (

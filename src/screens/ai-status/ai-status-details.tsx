@@ -42,7 +42,7 @@ export function AIStatusDetails(): ReactElement {
       <View style={[styles.disc, { backgroundColor: colors[isAvailable ? 'success' : 'surface'] }]}>
         <Icon name="ai" size={30} color={isAvailable ? 'onPrimary' : 'textSecondary'} />
       </View>
-      <AppText role="heading" aria-live="polite" variant="display">
+      <AppText role="heading" aria-live="polite" variant="display" maxFontSizeMultiplier={1.3}>
         {title}
       </AppText>
       <AppText color="textSecondary">{message}</AppText>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
 
 import { AppTextInput } from '@/components/atoms/app-text-input';
 import { Card } from '@/components/atoms/card';
@@ -10,11 +10,15 @@ import { IconButton } from '@/components/atoms/icon-button';
 import { FieldError } from '@/components/molecules/field-error';
 import { ListRow } from '@/components/molecules/list-row';
 import { MIN_TARGET_SIZE, SPACING } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useQuestionInput } from '@/screens/ask/use-question-input';
 import { QuotaBadge } from '@/screens/quota/quota-badge';
 import { selectIsAnswering } from '@/store/ask/ask-slice';
 import { useAppSelector } from '@/store/hooks';
 import { selectIsPremium } from '@/store/subscription/entitlement-slice';
+
+/** The window width that fits the long placeholder, at the default text size. */
+const MIN_WIDTH_WITH_LONG_PLACEHOLDER = 310;
 
 export function AskBox(): ReactElement {
   const { t } = useTranslation();
@@ -22,12 +26,17 @@ export function AskBox(): ReactElement {
   const isAIAvailable = useAppSelector((state) => state.settings.aiAvailable);
   const isPremium = useAppSelector(selectIsPremium);
   const isAnswering = useAppSelector(selectIsAnswering);
-  const { text, setText, error, send } = useQuestionInput(null);
+  const { text, setText, error, submitText } = useQuestionInput(null);
   const input = useRef<TextInput>(null);
+  const isLargeText = useIsLargeText();
+  const { width, fontScale } = useWindowDimensions();
+  // With Premium the send button shares the input's line.
+  const freeWidth = width - (isPremium ? MIN_TARGET_SIZE : 0);
+  const fitsLongPlaceholder = freeWidth >= MIN_WIDTH_WITH_LONG_PLACEHOLDER * fontScale;
 
   function submitQuestion(): void {
     if (text.trim() === '') return input.current?.focus();
-    if (!send() && !isAnswering) return;
+    if (!submitText() && !isAnswering) return;
     Keyboard.dismiss();
     navigation.navigate('Tabs', { screen: 'Ask' });
   }
@@ -58,11 +67,11 @@ export function AskBox(): ReactElement {
     <View>
       <Card style={styles.card}>
         <View style={styles.line}>
-          <Icon name="ai" size={20} />
+          {!isLargeText && <Icon name="ai" size={20} />}
           <AppTextInput
             ref={input}
             label={t('home.askPlaceholder')}
-            placeholder={t('home.askPlaceholder')}
+            placeholder={t(fitsLongPlaceholder ? 'home.askPlaceholder' : 'ask.input')}
             variant="rowTitle"
             returnKeyType="send"
             value={text}

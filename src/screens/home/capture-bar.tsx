@@ -41,6 +41,8 @@ export function CaptureBar(): ReactElement {
       {ITEM_SOURCES.map((source) => (
         <Touchable
           key={source}
+          accessibilityShowsLargeContentViewer
+          accessibilityLargeContentTitle={t(`home.capture.${source}`)}
           onPress={() => runAction(() => startCapture(source))}
           style={styles.button}
         >
