@@ -8,13 +8,19 @@ import { Touchable } from '@/components/atoms/touchable';
 import { PageImage } from '@/components/molecules/page-image';
 import { GUTTER, SPACING } from '@/constants/theme';
 import { useDependencies } from '@/hooks/use-dependencies';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import type { Page } from '@/lib/items/item-content';
+
+function hasText(page: Page): boolean {
+  return page.ocrText.trim() !== '';
+}
 
 /** The thumbnails of an item or a draft, scrolling through the gutters. Each opens the viewer. */
 export function PageStrip({ pages }: { pages: Page[] }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { fileStore } = useDependencies().services;
+  const isLargeText = useIsLargeText();
   if (pages.length === 0) return null;
 
   return (
@@ -30,14 +36,15 @@ export function PageStrip({ pages }: { pages: Page[] }): ReactElement | null {
       renderItem={({ item: page, index }) => (
         <Touchable
           aria-label={t('pages.open', { number: index + 1 })}
+          accessibilityHint={hasText(page) ? undefined : t('pages.noText')}
           onPress={() => navigation.navigate('PageViewer', { pages, initialIndex: index })}
         >
           <PageImage
             uri={fileStore.getUri(page.imagePath)}
             variant="thumbnail"
-            style={styles.thumbnail}
+            style={isLargeText ? styles.largeThumbnail : styles.thumbnail}
           />
-          {page.ocrText.trim() === '' && (
+          {!hasText(page) && (
             <View style={styles.flag}>
               <Badge label={t('pages.noText')} color="textPrimary" />
             </View>
@@ -52,6 +59,7 @@ const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -GUTTER },
   content: { gap: SPACING.sm, paddingHorizontal: GUTTER },
   thumbnail: { width: 78, height: 104 },
+  largeThumbnail: { width: 108, height: 144 },
   flag: {
     position: 'absolute',
     left: SPACING.xs,

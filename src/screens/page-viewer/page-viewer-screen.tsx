@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View, type LayoutRectangle } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/atoms/app-text';
@@ -11,10 +11,12 @@ import { Screen } from '@/components/molecules/screen';
 import { ScreenHeader } from '@/components/molecules/screen-header';
 import { ThemeProvider } from '@/components/organisms/theme-provider';
 import { GUTTER, SPACING } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useDependencies } from '@/hooks/use-dependencies';
 import type { Page } from '@/lib/items/item-content';
 import type { StackRoutes } from '@/navigation/routes';
 
+import type { Size } from './zoom';
 import { ZoomablePage } from './zoomable-page';
 
 export function PageViewerScreen({
@@ -27,13 +29,15 @@ export function PageViewerScreen({
   const { fileStore } = useDependencies().services;
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.lg);
   const list = useRef<FlatList<Page>>(null);
-  const [viewport, setViewport] = useState<LayoutRectangle | null>(null);
+  const [viewport, setViewport] = useState<Size | null>(null);
   const [pageIndex, setPageIndex] = useState(initialIndex);
   const [zoomedIndex, setZoomedIndex] = useState<number | null>(null);
 
   function formatPosition(index: number): string {
     return t('pages.position', { number: index + 1, total: pages.length });
   }
+
+  useAnnouncement(formatPosition(pageIndex));
 
   function showPage(index: number): void {
     setPageIndex(index);
@@ -45,7 +49,12 @@ export function PageViewerScreen({
     <ThemeProvider appearance="dark" setsStatusBar={isFocused}>
       <Screen>
         <ScreenHeader backIcon="close" onBack={navigation.goBack} />
-        <View style={styles.viewport} onLayout={(event) => setViewport(event.nativeEvent.layout)}>
+        <View
+          style={styles.viewport}
+          onLayout={({ nativeEvent: { layout } }) =>
+            setViewport({ width: layout.width, height: layout.height })
+          }
+        >
           {viewport && (
             <FlatList
               ref={list}
@@ -70,8 +79,8 @@ export function PageViewerScreen({
                 <ZoomablePage
                   uri={fileStore.getUri(page.imagePath)}
                   label={formatPosition(index)}
-                  width={viewport.width}
-                  height={viewport.height}
+                  pageSize={{ width: page.width, height: page.height }}
+                  viewport={viewport}
                   isZoomed={zoomedIndex === index}
                   onZoomChange={(isZoomed) => setZoomedIndex(isZoomed ? index : null)}
                 />

@@ -2,9 +2,9 @@ import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
-  clamp,
   useAnimatedStyle,
   useSharedValue,
+  withDecay,
   withTiming,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -12,15 +12,16 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { PageImage } from '@/components/molecules/page-image';
 import { MOTION } from '@/constants/theme';
 
-const MAX_SCALE = 5;
+import { clampZoom, getMaxOffset, scaleZoom, type Size, type Zoom } from './zoom';
+
 const DOUBLE_TAP_SCALE = 2.5;
-const INITIAL_ZOOM = { scale: 1, x: 0, y: 0 };
+const TIMING = { duration: MOTION.durationMs.normal };
 
 interface ZoomablePageProps {
   uri: string;
   label: string;
-  width: number;
-  height: number;
+  pageSize: Size;
+  viewport: Size;
   isZoomed: boolean;
   onZoomChange(isZoomed: boolean): void;
 }
@@ -28,63 +29,69 @@ interface ZoomablePageProps {
 export function ZoomablePage({
   uri,
   label,
-  width,
-  height,
+  pageSize,
+  viewport,
   isZoomed,
   onZoomChange,
 }: ZoomablePageProps): ReactElement {
-  const zoom = useSharedValue(INITIAL_ZOOM);
+  const scale = useSharedValue(1);
+  const x = useSharedValue(0);
+  const y = useSharedValue(0);
 
   useEffect(() => {
-    if (!isZoomed) zoom.set(withTiming(INITIAL_ZOOM, { duration: MOTION.durationMs.normal }));
-  }, [isZoomed, zoom]);
+    if (isZoomed) return;
+    scale.set(withTiming(1, TIMING));
+    x.set(withTiming(0, TIMING));
+    y.set(withTiming(0, TIMING));
+  }, [isZoomed, scale, x, y]);
 
-  /** Scales about the point (`focalX`, `focalY`), moves by the deltas, and keeps the page in view. */
-  function getNextZoom(
-    factor: number,
-    focalX: number,
-    focalY: number,
-    deltaX = 0,
-    deltaY = 0,
-  ): typeof INITIAL_ZOOM {
+  function getZoom(): Zoom {
     'worklet';
-    const current = zoom.get();
-    const scale = clamp(current.scale * factor, 1, MAX_SCALE);
-    const ratio = scale / current.scale;
-    const maxX = (width * (scale - 1)) / 2;
-    const maxY = (height * (scale - 1)) / 2;
-    return {
-      scale,
-      x: clamp(current.x * ratio + (focalX - width / 2) * (1 - ratio) + deltaX, -maxX, maxX),
-      y: clamp(current.y * ratio + (focalY - height / 2) * (1 - ratio) + deltaY, -maxY, maxY),
-    };
+    return { scale: scale.get(), x: x.get(), y: y.get() };
+  }
+
+  function setZoom(zoom: Zoom, isAnimated: boolean): void {
+    'worklet';
+    const target = clampZoom(zoom, pageSize, viewport);
+    scale.set(isAnimated ? withTiming(target.scale, TIMING) : target.scale);
+    x.set(isAnimated ? withTiming(target.x, TIMING) : target.x);
+    y.set(isAnimated ? withTiming(target.y, TIMING) : target.y);
   }
 
   const pinch = Gesture.Pinch()
-    .onChange((event) => zoom.set(getNextZoom(event.scaleChange, event.focalX, event.focalY)))
-    .onEnd(() => scheduleOnRN(onZoomChange, zoom.get().scale > 1));
+    .onChange(({ scaleChange, focalX, focalY }) =>
+      setZoom(scaleZoom(getZoom(), scaleChange, { x: focalX, y: focalY }, viewport), false),
+    )
+    .onEnd(() => scheduleOnRN(onZoomChange, scale.get() > 1));
   const pan = Gesture.Pan()
     .enabled(isZoomed)
     .averageTouches(true)
-    .onChange((event) => zoom.set(getNextZoom(1, 0, 0, event.changeX, event.changeY)));
+    .onChange(({ changeX, changeY }) =>
+      setZoom({ scale: scale.get(), x: x.get() + changeX, y: y.get() + changeY }, false),
+    )
+    .onEnd(({ velocityX, velocityY }) => {
+      const maxOffset = getMaxOffset(scale.get(), pageSize, viewport);
+      x.set(withDecay({ velocity: velocityX, clamp: [-maxOffset.x, maxOffset.x] }));
+      y.set(withDecay({ velocity: velocityY, clamp: [-maxOffset.y, maxOffset.y] }));
+    });
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)
     .onEnd((event) => {
-      const target = getNextZoom(zoom.get().scale > 1 ? 0 : DOUBLE_TAP_SCALE, event.x, event.y);
-      zoom.set(withTiming(target, { duration: MOTION.durationMs.normal }));
-      scheduleOnRN(onZoomChange, target.scale > 1);
+      const zoom = scaleZoom(getZoom(), scale.get() > 1 ? 0 : DOUBLE_TAP_SCALE, event, viewport);
+      setZoom(zoom, true);
+      scheduleOnRN(onZoomChange, zoom.scale > 1);
     });
 
-  const zoomStyle = useAnimatedStyle(() => {
-    const { scale, x, y } = zoom.get();
-    return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
-  });
+  const zoomStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: x.get() }, { translateY: y.get() }, { scale: scale.get() }],
+  }));
 
   return (
-    <GestureDetector gesture={Gesture.Simultaneous(pinch, pan, doubleTap)}>
-      <View accessible role="img" aria-label={label} style={[styles.viewport, { width, height }]}>
+    // The race keeps two quick pans from counting as a double tap.
+    <GestureDetector gesture={Gesture.Race(Gesture.Simultaneous(pinch, pan), doubleTap)}>
+      <View accessible role="img" aria-label={label} style={[styles.viewport, viewport]}>
         <Animated.View style={[styles.page, zoomStyle]}>
-          <PageImage uri={uri} variant="full" style={{ width, height }} />
+          <PageImage uri={uri} variant="full" style={viewport} />
         </Animated.View>
       </View>
     </GestureDetector>
