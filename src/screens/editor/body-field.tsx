@@ -45,7 +45,7 @@ export function BodyField({
   }
 
   return (
-    <View>
+    <>
       <View style={[styles.card, { backgroundColor: colors.surface }]}>
         <AppTextInput
           key={partIndex}
@@ -78,7 +78,7 @@ export function BodyField({
         )}
       </View>
       {error && <FieldError message={error} />}
-    </View>
+    </>
   );
 }
 

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AIMarker } from '@/components/atoms/ai-marker';
 import { AppText } from '@/components/atoms/app-text';
 import { Icon } from '@/components/atoms/icon';
 import { Touchable } from '@/components/atoms/touchable';
@@ -17,10 +18,15 @@ import { CategoryPicker } from './category-picker';
 
 interface CategoryFieldProps {
   categoryName: string | null;
+  isFromAI: boolean;
   onChange(categoryName: string | null): void;
 }
 
-export function CategoryField({ categoryName, onChange }: CategoryFieldProps): ReactElement {
+export function CategoryField({
+  categoryName,
+  isFromAI,
+  onChange,
+}: CategoryFieldProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const runAction = useAction();
@@ -48,15 +54,19 @@ export function CategoryField({ categoryName, onChange }: CategoryFieldProps): R
     if (choice !== undefined) onChange(choice);
   }
 
+  const label = `${t('editor.category')}, ${formatCategory(categoryName)}`;
   return (
     <Touchable
-      aria-label={`${t('editor.category')}, ${formatCategory(categoryName)}`}
+      aria-label={isFromAI ? t('item.chosenByAI', { label }) : label}
       onPress={() => runAction(chooseCategory)}
       style={[styles.field, { backgroundColor: colors.surface }]}
     >
       <Icon name="category" />
       <View style={styles.text}>
-        <AppText variant="rowTitle">{t('editor.category')}</AppText>
+        <View style={styles.label}>
+          <AppText variant="rowTitle">{t('editor.category')}</AppText>
+          {isFromAI && <AIMarker />}
+        </View>
         <AppText color={categoryName === null ? 'textSecondary' : 'textPrimary'}>
           {formatCategory(categoryName)}
         </AppText>
@@ -75,6 +85,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: SPACING.sm,
     borderRadius: RADII.card,
+  },
+  label: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    alignItems: 'center',
+    columnGap: SPACING.sm,
   },
   text: {
     flex: 1,

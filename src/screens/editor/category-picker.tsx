@@ -11,7 +11,7 @@ import { useTheme } from '@/hooks/use-theme';
 import { useAppSelector } from '@/store/hooks';
 import { selectLifecycleState } from '@/store/lifecycle-slice';
 
-export interface CategoryOption {
+interface CategoryOption {
   label: string;
   categoryName: string | null;
 }

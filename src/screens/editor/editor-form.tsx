@@ -1,23 +1,22 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { AIMarker } from '@/components/atoms/ai-marker';
 import { AppText } from '@/components/atoms/app-text';
 import { AppTextInput } from '@/components/atoms/app-text-input';
 import { Button } from '@/components/atoms/button';
 import { playHaptic } from '@/components/atoms/haptics';
 import { FieldError } from '@/components/molecules/field-error';
-import { Notice } from '@/components/molecules/notice';
 import { ScreenHeader } from '@/components/molecules/screen-header';
 import { TextField } from '@/components/molecules/text-field';
-import { GUTTER, SPACING } from '@/constants/theme';
+import { GUTTER, MIN_TARGET_SIZE, SPACING } from '@/constants/theme';
 import { useAction } from '@/hooks/use-action';
 import { joinCaptions, useItemCaptions } from '@/hooks/use-item-captions';
 import { useLeaveDraft } from '@/hooks/use-leave-draft';
-import { useOverlays } from '@/hooks/use-overlays';
 import { deriveTitle } from '@/lib/drafts/derive-title';
 import { hasUnsavedContent, validateDraft, type Draft, type DraftErrors } from '@/lib/drafts/draft';
 import {
@@ -30,15 +29,18 @@ import { countCharacters } from '@/lib/text/length';
 import { PageStrip } from '@/screens/page-viewer/page-strip';
 import { MemoPlayer } from '@/screens/playback/memo-player';
 import { TranscribeButton } from '@/screens/playback/transcribe-button';
-import { getErrorCode } from '@/services/coded-error';
 import { useSaveDraftMutation } from '@/store/drafts-api';
 
 import { BodyField } from './body-field';
 import { CategoryField } from './category-field';
+import { StorageErrorNotice } from './storage-error-notice';
 import { TagsField } from './tags-field';
 import { UnreadPagesNotice } from './unread-pages-notice';
+import { useAIFields } from './use-ai-fields';
 import { useDraftFields } from './use-draft-fields';
+import { useErrorScroll } from './use-error-scroll';
 
+const VALIDATED_FIELDS = ['title', 'body', 'summary'] as const;
 const LIMITS = {
   maxTitleLength: MAX_TITLE_LENGTH,
   maxSummaryLength: MAX_SUMMARY_LENGTH,
@@ -50,7 +52,6 @@ export function EditorForm({ draft }: { draft: Draft }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const runAction = useAction();
-  const { showToast } = useOverlays();
   const { formatExtent, formatFallbackTitle } = useItemCaptions();
   const paddingBottom = useSafeAreaInsets().bottom + SPACING.lg;
   const { fields, changeFields, storeFields, storeError } = useDraftFields(draft);
@@ -58,14 +59,17 @@ export function EditorForm({ draft }: { draft: Draft }): ReactElement {
     useSaveDraftMutation();
   const [hasTriedToSave, setHasTriedToSave] = useState(false);
   const [transcriptCount, setTranscriptCount] = useState(0);
+  const { scrollView, measureField, scrollToError } = useErrorScroll();
 
   const { id: draftId, source, pages, clips } = draft;
-  const errors = validateDraft({ ...draft, fields });
+  const editedDraft = { ...draft, fields };
+  const aiFields = useAIFields(editedDraft);
+  const errors = validateDraft(editedDraft);
   const storageError = saveError ?? storeError;
   const durationSec = clips.reduce((total, clip) => total + clip.durationSec, 0);
   useLeaveDraft({
     draftId,
-    hasContent: hasUnsavedContent({ ...draft, fields }),
+    hasContent: hasUnsavedContent(editedDraft),
     prepareToLeave: storeFields,
   });
 
@@ -77,11 +81,15 @@ export function EditorForm({ draft }: { draft: Draft }): ReactElement {
 
   async function saveItem(): Promise<void> {
     setHasTriedToSave(true);
-    // The field with the error can be behind the keyboard or scrolled out of view.
     Keyboard.dismiss();
-    const errorCode = errors.title ?? errors.body ?? errors.summary;
-    if (errorCode && errorCode !== 'itemEmpty') showToast(t(`editor.errors.${errorCode}`, LIMITS));
-    if (isSaved || errorCode) return;
+    const invalidField = VALIDATED_FIELDS.find((name) => errors[name]);
+    if (invalidField) {
+      const message = getFieldError(invalidField);
+      // An error that appears only now announces itself.
+      if (message) AccessibilityInfo.announceForAccessibility(message);
+      return scrollToError(invalidField);
+    }
+    if (isSaved) return;
 
     const { data: itemId } = await saveDraft({
       draftId,
@@ -98,6 +106,9 @@ export function EditorForm({ draft }: { draft: Draft }): ReactElement {
     setTranscriptCount((count) => count + 1);
   }
 
+  const isNewNote = source === 'manual' && draft.fields.body === '';
+  // In a new note the derived title would grow with each key, and move the text being typed.
+  const derivedTitle = isNewNote ? null : deriveTitle(fields.body);
   const titleError = getFieldError('title');
   return (
     <>
@@ -121,27 +132,19 @@ export function EditorForm({ draft }: { draft: Draft }): ReactElement {
           style={styles.save}
         />
       </ScreenHeader>
-      {storageError !== undefined && (
-        <View style={styles.storageError}>
-          <Notice
-            tone="danger"
-            message={t(
-              getErrorCode(storageError) === 'diskFull' ? 'editor.diskFull' : 'editor.saveFailed',
-            )}
-          />
-        </View>
-      )}
+      {storageError !== undefined && <StorageErrorNotice error={storageError} />}
       <KeyboardAwareScrollView
+        ref={scrollView}
         bottomOffset={SPACING.xxl}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
         contentContainerStyle={[styles.content, { paddingBottom }]}
       >
-        <View>
+        <View onLayout={(event) => measureField('title', event)}>
           <AppTextInput
             label={t('editor.title')}
             variant="display"
-            placeholder={deriveTitle(fields.body) ?? t('editor.title')}
+            placeholder={derivedTitle ?? t('editor.title')}
             multiline
             scrollEnabled={false}
             submitBehavior="blurAndSubmit"
@@ -155,13 +158,15 @@ export function EditorForm({ draft }: { draft: Draft }): ReactElement {
         <PageStrip pages={pages} />
         {draft.itemId === null && <UnreadPagesNotice pages={pages} />}
         {clips.length > 0 && <MemoPlayer clips={clips} />}
-        <BodyField
-          key={transcriptCount}
-          initialBody={fields.body}
-          autoFocus={source === 'manual' && draft.fields.body === ''}
-          error={getFieldError('body')}
-          onChange={(body) => changeFields({ body })}
-        />
+        <View onLayout={(event) => measureField('body', event)}>
+          <BodyField
+            key={transcriptCount}
+            initialBody={fields.body}
+            autoFocus={isNewNote}
+            error={getFieldError('body')}
+            onChange={(body) => changeFields({ body })}
+          />
+        </View>
         {clips.length > 0 && (
           <TranscribeButton
             clips={clips}
@@ -171,18 +176,29 @@ export function EditorForm({ draft }: { draft: Draft }): ReactElement {
         )}
         <CategoryField
           categoryName={fields.categoryName}
+          isFromAI={aiFields.category}
           onChange={(categoryName) => changeFields({ categoryName })}
         />
-        <TagsField tagNames={fields.tagNames} onChange={(tagNames) => changeFields({ tagNames })} />
-        <TextField
-          label={t('editor.summary')}
-          placeholder={t('editor.summaryPlaceholder')}
-          hint={`${countCharacters(fields.summary.trim())}/${MAX_SUMMARY_LENGTH}`}
-          multiline
-          value={fields.summary}
-          onChangeText={(summary) => changeFields({ summary })}
-          error={getFieldError('summary')}
+        <TagsField
+          tagNames={fields.tagNames}
+          isFromAI={aiFields.tags}
+          onChange={(tagNames) => changeFields({ tagNames })}
         />
+        <View onLayout={(event) => measureField('summary', event)}>
+          <TextField
+            label={t('editor.summary')}
+            placeholder={t('editor.summaryPlaceholder')}
+            marker={aiFields.summary && <AIMarker />}
+            hint={t('common.characterCount', {
+              length: countCharacters(fields.summary.trim()),
+              maxLength: MAX_SUMMARY_LENGTH,
+            })}
+            multiline
+            value={fields.summary}
+            onChangeText={(summary) => changeFields({ summary })}
+            error={getFieldError('summary')}
+          />
+        </View>
         {storeError === undefined && (
           <AppText variant="mono" style={styles.footnote}>
             {t('editor.draftKept')}
@@ -195,8 +211,7 @@ export function EditorForm({ draft }: { draft: Draft }): ReactElement {
 
 const styles = StyleSheet.create({
   save: { marginRight: 10 },
-  storageError: { paddingHorizontal: GUTTER, paddingBottom: SPACING.sm },
   content: { gap: SPACING.md, paddingHorizontal: GUTTER },
-  title: { minHeight: 44, paddingVertical: 5 },
+  title: { minHeight: MIN_TARGET_SIZE, paddingVertical: 5 },
   footnote: { paddingHorizontal: SPACING.xs },
 });

@@ -2,6 +2,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/atoms/button';
 import { EmptyState } from '@/components/molecules/empty-state';
 import { Screen } from '@/components/molecules/screen';
 import { ScreenPlaceholder } from '@/components/organisms/screen-placeholder';
@@ -37,7 +38,9 @@ export function EditorScreen({
             icon="document"
             title={t('editor.missingTitle')}
             message={t('editor.missingMessage')}
-          />
+          >
+            <Button label={t('item.goBack')} isCompact onPress={navigation.goBack} />
+          </EmptyState>
         </ScreenPlaceholder>
       )}
     </Screen>

@@ -1,11 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { AIMarker } from '@/components/atoms/ai-marker';
 import { Chip } from '@/components/atoms/chip';
 import { ChipRow } from '@/components/atoms/chip-row';
 import { SectionLabel } from '@/components/molecules/section-label';
 import { LabelNameForm } from '@/components/organisms/label-name-form';
+import { SPACING } from '@/constants/theme';
 import { useAction } from '@/hooks/use-action';
 import { useOverlays } from '@/hooks/use-overlays';
 import {
@@ -19,10 +21,11 @@ const MAX_SUGGESTION_COUNT = 6;
 
 interface TagsFieldProps {
   tagNames: readonly string[];
+  isFromAI: boolean;
   onChange(tagNames: string[]): void;
 }
 
-export function TagsField({ tagNames, onChange }: TagsFieldProps): ReactElement {
+export function TagsField({ tagNames, isFromAI, onChange }: TagsFieldProps): ReactElement {
   const { t } = useTranslation();
   const runAction = useAction();
   const { openSheet } = useOverlays();
@@ -62,7 +65,10 @@ export function TagsField({ tagNames, onChange }: TagsFieldProps): ReactElement 
 
   return (
     <View>
-      <SectionLabel>{t('editor.tags')}</SectionLabel>
+      <View style={styles.label}>
+        <SectionLabel>{t('editor.tags')}</SectionLabel>
+        {isFromAI && <AIMarker />}
+      </View>
       <ChipRow>
         {tagNames.map((name) => (
           <Chip
@@ -83,3 +89,7 @@ export function TagsField({ tagNames, onChange }: TagsFieldProps): ReactElement 
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  label: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+});

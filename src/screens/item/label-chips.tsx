@@ -8,17 +8,15 @@ import type { ItemDetail } from '@/lib/items/item-detail';
 import { formatLabelName } from '@/lib/labels/label-names';
 import type { TabRoutes } from '@/navigation/routes';
 
+import { getAIFields } from './ai-fields';
+
 /** The item's category and tags. A sparkle marks what AI chose, until the user edits it. */
-export function LabelChips({
-  item: { category, tags, edits },
-}: {
-  item: ItemDetail;
-}): ReactElement {
+export function LabelChips({ item }: { item: ItemDetail }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { category, tags } = item;
   const categoryName = category?.name ?? t('labels.uncategorised');
-  const isCategoryFromAI = category !== null && edits.category === undefined;
-  const areTagsFromAI = tags.length > 0 && edits.tags === undefined;
+  const { category: isCategoryFromAI, tags: areTagsFromAI } = getAIFields(item);
 
   function openSearch(params: TabRoutes['Search']): void {
     navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Search', params }));

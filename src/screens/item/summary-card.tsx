@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AIMarker } from '@/components/atoms/ai-marker';
 import { AppText } from '@/components/atoms/app-text';
 import { Badge } from '@/components/atoms/badge';
 import { Button } from '@/components/atoms/button';
@@ -10,6 +11,8 @@ import { FadeIn } from '@/components/atoms/fade-in';
 import { SPACING } from '@/constants/theme';
 import type { ItemDetail } from '@/lib/items/item-detail';
 
+import { getAIFields } from './ai-fields';
+
 interface SummaryCardProps {
   item: ItemDetail;
   onRerun: (() => void) | null;
@@ -17,11 +20,10 @@ interface SummaryCardProps {
 
 export function SummaryCard({ item, onRerun }: SummaryCardProps): ReactElement | null {
   const { t } = useTranslation();
-  const { summary, aiStatus, edits } = item;
+  const { summary, aiStatus } = item;
   const isComplete = aiStatus === 'done' || aiStatus === 'edited';
   if (!summary && isComplete) return null;
 
-  const isFromAI = Boolean(summary) && edits.summary === undefined;
   const offersRerun = aiStatus === 'failed' || aiStatus === 'edited';
   return (
     <Card style={styles.card}>
@@ -30,9 +32,7 @@ export function SummaryCard({ item, onRerun }: SummaryCardProps): ReactElement |
           {t('item.summary')}
         </AppText>
         {aiStatus === 'pending' && <Badge icon="ai" label={t('items.organising')} />}
-        {aiStatus !== 'pending' && isFromAI && (
-          <Badge icon="ai" isMono label={t('item.aiMarker')} />
-        )}
+        {aiStatus !== 'pending' && getAIFields(item).summary && <AIMarker />}
       </View>
       {summary ? (
         <FadeIn key={summary}>

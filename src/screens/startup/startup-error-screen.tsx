@@ -19,7 +19,7 @@ export function StartupErrorScreen({ errorCode, onRetry }: StartupErrorScreenPro
 
   return (
     <Screen>
-      <ScreenBody footer={<Button label={t('common.retry')} icon="refresh" onPress={onRetry} />}>
+      <ScreenBody footer={<Button label={t('common.tryAgain')} icon="refresh" onPress={onRetry} />}>
         <EmptyState icon="alert" title={t('startup.title')} message={t(`startup.${cause}`)} />
       </ScreenBody>
     </Screen>
