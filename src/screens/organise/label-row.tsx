@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AIMarker } from '@/components/atoms/ai-marker';
 import { AppText } from '@/components/atoms/app-text';
-import { Badge } from '@/components/atoms/badge';
 import { IconButton } from '@/components/atoms/icon-button';
 import { Touchable } from '@/components/atoms/touchable';
 import { RADII, SOURCE_ACCENTS, SPACING } from '@/constants/theme';
@@ -43,18 +43,14 @@ export function LabelRow({
         onPress={() => onOpen()}
         style={styles.content}
       >
-        <View style={[styles.line, isLargeText && styles.wrapped]}>
-          <AppText variant="rowTitle" numberOfLines={isLargeText ? 3 : 1} style={styles.name}>
-            {name}
-          </AppText>
-          {isCreatedByAI && (
-            <View>
-              <Badge icon="ai" isMono label={t('item.aiMarker')} />
-            </View>
-          )}
-          <AppText variant="mono" style={styles.count}>
-            {itemCount}
-          </AppText>
+        <View style={styles.line}>
+          <View style={[styles.title, isLargeText && styles.wrappingTitle]}>
+            <AppText variant="rowTitle" numberOfLines={isLargeText ? 3 : 1} style={styles.name}>
+              {name}
+            </AppText>
+            {isCreatedByAI && <AIMarker />}
+          </View>
+          <AppText variant="mono">{itemCount}</AppText>
         </View>
         <View style={styles.bar}>
           {usedSources.map((source) => (
@@ -93,10 +89,10 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingRight: 34,
   },
-  wrapped: { flexWrap: 'wrap' },
+  title: { flex: 1, flexDirection: 'row', alignItems: 'center', columnGap: SPACING.sm },
+  wrappingTitle: { flexWrap: 'wrap' },
   name: { flexShrink: 1 },
-  count: { marginLeft: 'auto' },
   bar: { flexDirection: 'row', gap: 2 },
   segment: { minWidth: 6, height: 4, borderRadius: RADII.full },
-  menu: { position: 'absolute', top: 2, right: 2 },
+  menu: { position: 'absolute', top: 2, right: 2, bottom: 16, height: 'auto' },
 });

@@ -1,6 +1,6 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { useIsFocused } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
@@ -15,11 +15,12 @@ import { SegmentedControl } from '@/components/molecules/segmented-control';
 import { GUTTER, RADII, SPACING } from '@/constants/theme';
 import type { LabelKind } from '@/lib/labels/label';
 import { formatLabelName } from '@/lib/labels/label-names';
+import type { LabelUsage } from '@/lib/labels/list-labels';
 import type { TabRoutes } from '@/navigation/routes';
-import { useCountUncategorisedItemsQuery, useListLabelsQuery } from '@/store/labels-api';
 
 import { LabelRow } from './label-row';
 import { useLabelActions } from './use-label-actions';
+import { useLabelUsage } from './use-label-usage';
 
 const LABEL_KINDS = ['category', 'tag'] as const;
 
@@ -28,19 +29,16 @@ export function OrganiseScreen({
 }: BottomTabScreenProps<TabRoutes, 'Organise'>): ReactElement {
   const { t } = useTranslation();
   const [kind, setKind] = useState<LabelKind>('category');
-  // A hidden tab stays mounted, and must not count every label again after each organised item.
-  const options = { skip: !useIsFocused() };
-  const { currentData: labels, isError, refetch } = useListLabelsQuery(kind, options);
-  const { data: uncategorised } = useCountUncategorisedItemsQuery(undefined, options);
+  const { labels, uncategorised, isError, refetch } = useLabelUsage(kind);
   const { createLabel, showMenu } = useLabelActions(kind, labels ?? []);
-
-  const uncategorisedCount = kind === 'category' ? (uncategorised?.itemCount ?? 0) : 0;
-  const maxItemCount = Math.max(labels?.[0]?.itemCount ?? 0, uncategorisedCount);
+  const list = useRef<FlatList<LabelUsage>>(null);
+  useScrollToTop(list);
+  const maxItemCount = Math.max(labels?.[0]?.itemCount ?? 0, uncategorised?.itemCount ?? 0);
 
   function renderEmptyList(): ReactElement | null {
     if (isError) return <LoadError onRetry={refetch} />;
     if (!labels) return <LoadingState />;
-    if (uncategorisedCount > 0) return null;
+    if (uncategorised) return null;
     return (
       <EmptyState
         icon={kind}
@@ -77,6 +75,8 @@ export function OrganiseScreen({
         />
       </View>
       <FlatList
+        key={kind}
+        ref={list}
         data={labels}
         keyExtractor={(label) => label.id}
         renderItem={({ item: label }) => (
@@ -91,14 +91,14 @@ export function OrganiseScreen({
         )}
         ListEmptyComponent={renderEmptyList()}
         ListFooterComponent={
-          labels && uncategorised && uncategorisedCount > 0 ? (
+          uncategorised && (
             <LabelRow
               name={t('labels.uncategorised')}
               counts={uncategorised}
               maxItemCount={maxItemCount}
               onOpen={() => navigation.navigate('Search', { categoryId: null })}
             />
-          ) : null
+          )
         }
         contentContainerStyle={styles.content}
       />
