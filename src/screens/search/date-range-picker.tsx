@@ -25,7 +25,8 @@ function listGridDays(month: dayjs.Dayjs): dayjs.Dayjs[] {
 export function DateRangePicker({ onChoose }: { onChoose(range: DayRange): void }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const [month, setMonth] = useState(() => dayjs().startOf('month'));
+  const [today] = useState(() => dayjs());
+  const [month, setMonth] = useState(today.startOf('month'));
   const [range, setRange] = useState<DayRange | null>(null);
   const dates = listGridDays(month);
 
@@ -40,6 +41,7 @@ export function DateRangePicker({ onChoose }: { onChoose(range: DayRange): void 
         key={day}
         aria-label={date.format(t('dates.longDate'))}
         aria-selected={isSelected}
+        disabled={date.isAfter(today)}
         onPress={() => setRange(selectDay(range, day))}
         style={styles.cell}
       >
@@ -76,6 +78,7 @@ export function DateRangePicker({ onChoose }: { onChoose(range: DayRange): void 
         <IconButton
           icon="chevronRight"
           label={t('search.nextMonth')}
+          isDisabled={month.isSame(today, 'month')}
           onPress={() => setMonth(month.add(1, 'month'))}
         />
       </View>
@@ -105,7 +108,14 @@ export function DateRangePicker({ onChoose }: { onChoose(range: DayRange): void 
 
 const styles = StyleSheet.create({
   monthHeader: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -14 },
+  // On a narrow screen the grid extends into the sheet's padding, so that each day is a full target.
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignSelf: 'center',
+    width: '100%',
+    minWidth: DAYS_PER_WEEK * MIN_TARGET_SIZE,
+  },
   weekday: { width: '14.28%', paddingBottom: 6 },
   cell: { width: '14.28%', height: MIN_TARGET_SIZE, padding: 2 },
   day: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADII.tile },

@@ -29,7 +29,7 @@ interface FilterControl {
   key: keyof SelectedFilters;
   /** The chosen value in words, or null while the filter is off. */
   valueLabel: string | null;
-  choose(): Promise<void>;
+  chooseValue(): Promise<void>;
 }
 
 export function FilterBar({ filters, onChange }: FilterBarProps): ReactElement {
@@ -106,19 +106,19 @@ export function FilterBar({ filters, onChange }: FilterBarProps): ReactElement {
     {
       key: 'categoryId',
       valueLabel: formatLabel('category', filters.categoryId),
-      choose: () => chooseLabel('category'),
+      chooseValue: () => chooseLabel('category'),
     },
     {
       key: 'tagId',
       valueLabel: formatLabel('tag', filters.tagId),
-      choose: () => chooseLabel('tag'),
+      chooseValue: () => chooseLabel('tag'),
     },
     {
       key: 'source',
       valueLabel: filters.source ? t(`sources.${filters.source}`) : null,
-      choose: chooseSource,
+      chooseValue: chooseSource,
     },
-    { key: 'dates', valueLabel: formatDates(filters.dates), choose: chooseDates },
+    { key: 'dates', valueLabel: formatDates(filters.dates), chooseValue: chooseDates },
   ];
   const activeKeys = controls.filter(({ valueLabel }) => valueLabel !== null).map(({ key }) => key);
 
@@ -146,13 +146,13 @@ export function FilterBar({ filters, onChange }: FilterBarProps): ReactElement {
           ),
       )}
       {controls.map(
-        ({ key, valueLabel, choose }) =>
+        ({ key, valueLabel, chooseValue }) =>
           valueLabel === null && (
             <Chip
               key={key}
               trailingIcon="chevronDown"
               label={t(`search.filters.${key}`)}
-              onPress={() => runAction(choose)}
+              onPress={() => runAction(chooseValue)}
             />
           ),
       )}

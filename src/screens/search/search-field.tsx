@@ -7,6 +7,7 @@ import { Card } from '@/components/atoms/card';
 import { Icon } from '@/components/atoms/icon';
 import { IconButton } from '@/components/atoms/icon-button';
 import { SPACING } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import type { SearchMode } from '@/lib/search/search-types';
 
 interface SearchFieldProps {
@@ -17,12 +18,13 @@ interface SearchFieldProps {
 
 export function SearchField({ value, mode, onChange }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   return (
     <Card style={styles.field}>
       <Icon name="search" size={20} color="textSecondary" />
       <AppTextInput
         label={t('search.field')}
-        placeholder={t(`search.placeholder.${mode}`)}
+        placeholder={t(isLargeText ? 'tabs.Search' : `search.placeholder.${mode}`)}
         variant="rowTitle"
         autoCapitalize="none"
         autoCorrect={false}

@@ -1,7 +1,7 @@
-import { useNavigation, useNavigationState } from '@react-navigation/native';
+import { useNavigation, useNavigationState, useScrollToTop } from '@react-navigation/native';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
 
 import { EmptyState } from '@/components/molecules/empty-state';
 import { LoadError } from '@/components/molecules/load-error';
@@ -16,13 +16,16 @@ import { useSearchItemsInfiniteQuery } from '@/store/search-api';
 
 interface SearchResultsProps {
   request: SearchRequest;
+  /** Scrolls with the results, which leaves them room above the keyboard and at large text. */
+  header: ReactElement;
   emptyState: ReactElement;
 }
 
-export function SearchResults({ request, emptyState }: SearchResultsProps): ReactElement {
+export function SearchResults({ request, header, emptyState }: SearchResultsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const list = useRef<FlatList<SearchHit>>(null);
+  useScrollToTop(list);
   // A hidden tab must not search again after each organised item. Under an opened item it keeps
   // its pages, so that Back returns to the same row.
   const isTabSelected = useNavigationState(({ routes, index }) => routes[index]?.name === 'Search');
@@ -41,11 +44,8 @@ export function SearchResults({ request, emptyState }: SearchResultsProps): Reac
   const requestKey = JSON.stringify(request);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [requestKey]);
 
-  function renderHit({
-    item: { item, titleHighlights, snippet, passage, pageNumber },
-  }: {
-    item: SearchHit;
-  }): ReactElement {
+  function renderHit({ item: hit }: ListRenderItemInfo<SearchHit>): ReactElement {
+    const { item, titleHighlights, snippet, passage, pageNumber } = hit;
     return (
       <View style={styles.entry}>
         <SavedItemRow
@@ -84,7 +84,12 @@ export function SearchResults({ request, emptyState }: SearchResultsProps): Reac
       data={pages.flatMap((page) => page.hits)}
       keyExtractor={(hit) => hit.item.id}
       renderItem={renderHit}
-      ListHeaderComponent={count > 0 ? <SectionLabel>{countLabel}</SectionLabel> : null}
+      ListHeaderComponent={
+        <>
+          {header}
+          {count > 0 && <SectionLabel>{countLabel}</SectionLabel>}
+        </>
+      }
       ListEmptyComponent={renderEmptyList()}
       onEndReached={() => hasNextPage && fetchNextPage()}
       keyboardShouldPersistTaps="handled"

@@ -5,8 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { AppText } from '@/components/atoms/app-text';
-import { Button } from '@/components/atoms/button';
-import { EmptyState } from '@/components/molecules/empty-state';
 import { Screen } from '@/components/molecules/screen';
 import { ScreenHeader } from '@/components/molecules/screen-header';
 import { SegmentedControl } from '@/components/molecules/segmented-control';
@@ -19,6 +17,7 @@ import { useAppSelector } from '@/store/hooks';
 import { useGetEmbedderStatusQuery } from '@/store/search-api';
 
 import { FilterBar } from './filter-bar';
+import { SearchEmptyState } from './search-empty-state';
 import { SearchField } from './search-field';
 import { SearchResults } from './search-results';
 import { useSearchState, type SelectedFilters } from './use-search-state';
@@ -44,7 +43,6 @@ export function SearchScreen({ route }: BottomTabScreenProps<TabRoutes, 'Search'
   const canSearchByMeaning = isAIAvailable && embedder?.isReady !== false;
   const mode = canSearchByMeaning ? selectedMode : 'keyword';
   const request = { text: text.trim(), mode, filters: toSearchFilters(filters, currentHour) };
-  const hasFilters = Object.values(filters).some((value) => value !== undefined);
 
   function getModeNote(): string | null {
     if (!isAIAvailable) return t('search.meaningUnavailable');
@@ -53,78 +51,56 @@ export function SearchScreen({ route }: BottomTabScreenProps<TabRoutes, 'Search'
     return mode === 'meaning' && count > 0 ? t('search.meaningPending', { count }) : null;
   }
 
-  function renderEmptyState(): ReactElement {
-    if (request.text === '' && !hasFilters) {
-      return (
-        <EmptyState
-          icon="search"
-          title={t('search.emptyTitle')}
-          message={t('search.emptyMessage')}
-          aside={t('search.emptyAside')}
-        />
-      );
-    }
-    const offersMeaning = request.text !== '' && mode === 'keyword' && canSearchByMeaning;
-    return (
-      <EmptyState
-        icon="search"
-        title={t('search.noMatches')}
-        message={t(hasFilters ? 'search.filteredHint' : 'search.hint')}
-      >
-        {offersMeaning && (
-          <Button
-            icon="ai"
-            isCompact
-            label={t('search.tryMeaning')}
-            onPress={() => changeState({ mode: 'meaning' })}
-          />
-        )}
-        {hasFilters && (
-          <Button
-            variant="secondary"
-            isCompact
-            label={t('search.clearFilters')}
-            onPress={() => changeState({ filters: {} })}
-          />
-        )}
-      </EmptyState>
-    );
-  }
-
   const modeNote = getModeNote();
+  const controls = (
+    <View style={styles.controls}>
+      <SegmentedControl<SearchMode>
+        options={[
+          { value: 'keyword', label: t('search.keyword') },
+          { value: 'meaning', label: t('search.meaning'), isDisabled: !canSearchByMeaning },
+        ]}
+        value={mode}
+        onChange={(value) => changeState({ mode: value })}
+      />
+      {modeNote && (
+        <AppText variant="secondary" style={styles.note}>
+          {modeNote}
+        </AppText>
+      )}
+      <FilterBar filters={filters} onChange={(value) => changeState({ filters: value })} />
+    </View>
+  );
+  const emptyState = (
+    <SearchEmptyState
+      hasText={request.text !== ''}
+      hasFilters={Object.values(filters).some((value) => value !== undefined)}
+      onSearchByMeaning={
+        mode === 'keyword' && canSearchByMeaning ? () => changeState({ mode: 'meaning' }) : null
+      }
+      onClearFilters={() => changeState({ filters: {} })}
+    />
+  );
+
   return (
     <Screen>
       <ScreenHeader title={t('tabs.Search')} />
-      <View style={styles.controls}>
+      <View style={styles.field}>
         <SearchField
           value={input}
           mode={mode}
           onChange={(value) => changeState({ input: value })}
         />
-        <SegmentedControl<SearchMode>
-          options={[
-            { value: 'keyword', label: t('search.keyword') },
-            { value: 'meaning', label: t('search.meaning'), isDisabled: !canSearchByMeaning },
-          ]}
-          value={mode}
-          onChange={(value) => changeState({ mode: value })}
-        />
-        {modeNote && (
-          <AppText variant="secondary" style={styles.note}>
-            {modeNote}
-          </AppText>
-        )}
-        <FilterBar filters={filters} onChange={(value) => changeState({ filters: value })} />
       </View>
       <KeyboardAvoidingView behavior="padding" style={styles.results}>
-        <SearchResults request={request} emptyState={renderEmptyState()} />
+        <SearchResults request={request} header={controls} emptyState={emptyState} />
       </KeyboardAvoidingView>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: SPACING.sm, paddingHorizontal: GUTTER },
+  field: { paddingHorizontal: GUTTER, paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
+  controls: { gap: SPACING.sm },
   results: { flex: 1 },
   note: { paddingHorizontal: SPACING.xs },
 });
