@@ -16,7 +16,7 @@ import { useConfirm } from '@/hooks/use-confirm';
 import type { TabRoutes } from '@/navigation/routes';
 import { QuotaBadge } from '@/screens/quota/quota-badge';
 import { sendQuestion } from '@/store/ask/ask-question';
-import { selectOpenQuestion } from '@/store/ask/ask-slice';
+import { questionClosed, selectOpenQuestion } from '@/store/ask/ask-slice';
 import { useClearThreadMutation, useListThreadMessagesInfiniteQuery } from '@/store/chat-api';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { useGetItemQuery } from '@/store/items-api';
@@ -54,7 +54,10 @@ export function AskScreen({
       confirmLabel: t('ask.clearConfirm'),
       isDestructive: true,
     });
-    if (isConfirmed) await requestClearing().unwrap();
+    if (!isConfirmed) return;
+    await requestClearing().unwrap();
+    // A failed question is not stored with the thread.
+    if (openQuestion?.errorCode) dispatch(questionClosed());
   }
 
   function askSuggestion(text: string, scopeItemId: string | null): void {
@@ -90,6 +93,7 @@ export function AskScreen({
           <Thread
             messages={messages}
             openQuestion={openQuestion}
+            isAIAvailable={isAIAvailable}
             onEndReached={() => hasNextPage && fetchNextPage()}
           />
         ) : (
@@ -108,7 +112,6 @@ export function AskScreen({
             onClearScope={() => navigation.setParams({ scopeItemId: undefined })}
           />
         )}
-        {!isAIAvailable && hasThread && <AskUnsupported isCompact />}
       </KeyboardAvoidingView>
     </Screen>
   );

@@ -1,15 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/atoms/button';
 import { Chip } from '@/components/atoms/chip';
 import { EmptyState } from '@/components/molecules/empty-state';
 import { Notice } from '@/components/molecules/notice';
-import { GUTTER, SPACING } from '@/constants/theme';
 
-/** The compact form stands in for the composer, below earlier answers. */
+/** The compact form follows earlier answers in the thread. */
 export function AskUnsupported({ isCompact = false }: { isCompact?: boolean }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -22,12 +20,10 @@ export function AskUnsupported({ isCompact = false }: { isCompact?: boolean }): 
 
   if (isCompact) {
     return (
-      <View style={styles.notice}>
-        <Notice {...text}>
-          <Chip icon="search" {...search} />
-          <Chip {...explanation} />
-        </Notice>
-      </View>
+      <Notice {...text}>
+        <Chip icon="search" {...search} />
+        <Chip {...explanation} />
+      </Notice>
     );
   }
 
@@ -38,7 +34,3 @@ export function AskUnsupported({ isCompact = false }: { isCompact?: boolean }): 
     </EmptyState>
   );
 }
-
-const styles = StyleSheet.create({
-  notice: { paddingHorizontal: GUTTER, paddingBottom: SPACING.md },
-});

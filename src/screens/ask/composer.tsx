@@ -1,12 +1,12 @@
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type TextInput } from 'react-native';
+import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
 
 import { AppTextInput } from '@/components/atoms/app-text-input';
 import { Chip } from '@/components/atoms/chip';
 import { IconButton } from '@/components/atoms/icon-button';
 import { FieldError } from '@/components/molecules/field-error';
-import { FLOATING_SHADOW, GUTTER, SPACING } from '@/constants/theme';
+import { FLOATING_SHADOW, GUTTER, MIN_TARGET_SIZE, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 import { selectIsAnswering } from '@/store/ask/ask-slice';
 import { useAppSelector } from '@/store/hooks';
@@ -27,7 +27,8 @@ export function Composer({ input, scopeTitle, onClearScope }: ComposerProps): Re
 
   function sendOrFocus(): void {
     if (input.text.trim() === '') textInput.current?.focus();
-    else input.send();
+    // The keyboard would hide most of the answer.
+    else if (input.submitText()) Keyboard.dismiss();
   }
 
   return (
@@ -54,7 +55,7 @@ export function Composer({ input, scopeTitle, onClearScope }: ComposerProps): Re
           returnKeyType="send"
           value={input.text}
           onChangeText={input.setText}
-          onSubmitEditing={input.send}
+          onSubmitEditing={sendOrFocus}
           style={styles.input}
         />
         <IconButton
@@ -76,11 +77,11 @@ const styles = StyleSheet.create({
   field: {
     flexDirection: 'row',
     alignItems: 'flex-end',
-    gap: SPACING.sm,
+    gap: SPACING.xs,
     padding: 6,
-    paddingLeft: SPACING.xl,
+    paddingLeft: SPACING.lg,
     borderRadius: 28,
     boxShadow: FLOATING_SHADOW,
   },
-  input: { flex: 1, minHeight: 44, maxHeight: 140, paddingTop: 10, paddingBottom: 10 },
+  input: { flex: 1, minHeight: MIN_TARGET_SIZE, maxHeight: 140, paddingTop: 10, paddingBottom: 10 },
 });

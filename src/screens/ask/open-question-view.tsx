@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/atoms/app-text';
 import { Card } from '@/components/atoms/card';
@@ -15,6 +15,9 @@ import { cancellationRequested, questionClosed, type OpenQuestion } from '@/stor
 import { useAppDispatch } from '@/store/hooks';
 
 import { QuestionBubble } from './question-bubble';
+
+/** With less room than this at the default text size, Cancel wraps below the status. */
+const MIN_STATUS_WIDTH = 140;
 
 const EXPLAINED_ERROR_CODES = [
   'cancelled',
@@ -32,6 +35,7 @@ export function OpenQuestionView({ question }: { question: OpenQuestion }): Reac
   const { t } = useTranslation();
   const { colors } = useTheme();
   const dispatch = useAppDispatch();
+  const { fontScale } = useWindowDimensions();
   const { text, scopeItemId, progress, errorCode } = question;
   const cause = EXPLAINED_ERROR_CODES.find((code) => code === errorCode) ?? 'unknown';
   useAnnouncement(errorCode === null ? t(`ask.progress.${progress}`) : null);
@@ -41,9 +45,11 @@ export function OpenQuestionView({ question }: { question: OpenQuestion }): Reac
       <QuestionBubble text={text} />
       {errorCode === null ? (
         <Card style={styles.progress}>
-          <ActivityIndicator color={colors.textSecondary} />
-          <View style={styles.progressText}>
-            <AppText color="textSecondary">{t(`ask.progress.${progress}`)}</AppText>
+          <View style={[styles.status, { flexBasis: MIN_STATUS_WIDTH * fontScale }]}>
+            <ActivityIndicator aria-hidden color={colors.textSecondary} />
+            <AppText color="textSecondary" style={styles.statusText}>
+              {t(`ask.progress.${progress}`)}
+            </AppText>
           </View>
           <Chip
             tone="recessed"
@@ -75,9 +81,17 @@ const styles = StyleSheet.create({
   progress: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
+    flexWrap: 'wrap',
+    columnGap: SPACING.md,
     paddingVertical: 6,
     paddingHorizontal: 14,
   },
-  progressText: { flex: 1 },
+  status: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+  },
+  statusText: { flex: 1 },
 });

@@ -1,7 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, FlatList, StyleSheet } from 'react-native';
+import {
+  AccessibilityInfo,
+  FlatList,
+  StyleSheet,
+  View,
+  type LayoutChangeEvent,
+  type ListRenderItemInfo,
+} from 'react-native';
 
 import { GUTTER, SPACING } from '@/constants/theme';
 import { extractKeywords } from '@/lib/ask/extract-keywords';
@@ -9,27 +16,37 @@ import type { ThreadMessage } from '@/lib/chat/read-thread';
 import type { OpenQuestion } from '@/store/ask/ask-slice';
 
 import { AnswerCard } from './answer-card';
+import { AskUnsupported } from './ask-unsupported';
 import { OpenQuestionView } from './open-question-view';
 import { QuestionBubble } from './question-bubble';
+
+const VERTICAL_PADDING = SPACING.sm;
 
 interface ThreadProps {
   /** Newest first. */
   messages: readonly ThreadMessage[];
   openQuestion: OpenQuestion | null;
+  isAIAvailable: boolean;
   onEndReached(): void;
 }
 
-export function Thread({ messages, openQuestion, onEndReached }: ThreadProps): ReactElement {
+export function Thread({
+  messages,
+  openQuestion,
+  isAIAvailable,
+  onEndReached,
+}: ThreadProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const list = useRef<FlatList<ThreadMessage>>(null);
+  const listHeight = useRef(Infinity);
   const [newest] = messages;
   const announcedId = useRef(newest?.id);
-  const hasOpenQuestion = openQuestion !== null;
+  const hasStatus = openQuestion !== null || !isAIAvailable;
 
   useEffect(() => {
-    if (hasOpenQuestion) list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [hasOpenQuestion]);
+    if (hasStatus) list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [hasStatus]);
 
   useEffect(() => {
     if (!newest || newest.id === announcedId.current) return;
@@ -38,21 +55,32 @@ export function Thread({ messages, openQuestion, onEndReached }: ThreadProps): R
     if (navigation.isFocused()) AccessibilityInfo.announceForAccessibility(t('ask.replyArrived'));
   }, [newest, navigation, t]);
 
+  /** The list rests at its end, which for an answer taller than the list is only its sources. */
+  function scrollToAnswerStart({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const offset = layout.height + 2 * VERTICAL_PADDING - listHeight.current;
+    if (offset > 0) list.current?.scrollToOffset({ offset, animated: false });
+  }
+
   function renderMessage({
     item: message,
     index,
-  }: {
-    item: ThreadMessage;
-    index: number;
-  }): ReactElement {
-    if (message.role === 'user')
+  }: ListRenderItemInfo<ThreadMessage>): ReactElement {
+    if (message.role === 'user') {
       return <QuestionBubble text={message.text} scopeTitle={message.scopeTitle} />;
-    const query = extractKeywords(messages[index + 1]?.text ?? '');
+    }
+    const question = messages[index + 1]?.text ?? '';
     return (
-      <AnswerCard
-        message={message}
-        onSearch={() => navigation.navigate('Tabs', { screen: 'Search', params: { query } })}
-      />
+      <View onLayout={index === 0 ? scrollToAnswerStart : undefined}>
+        <AnswerCard
+          message={message}
+          onSearch={() =>
+            navigation.navigate('Tabs', {
+              screen: 'Search',
+              params: { query: extractKeywords(question) },
+            })
+          }
+        />
+      </View>
     );
   }
 
@@ -63,8 +91,16 @@ export function Thread({ messages, openQuestion, onEndReached }: ThreadProps): R
       data={messages}
       keyExtractor={(message) => message.id}
       renderItem={renderMessage}
-      ListHeaderComponent={openQuestion && <OpenQuestionView question={openQuestion} />}
+      ListHeaderComponent={
+        hasStatus ? (
+          <View style={styles.status}>
+            {openQuestion && <OpenQuestionView question={openQuestion} />}
+            {!isAIAvailable && <AskUnsupported isCompact />}
+          </View>
+        ) : null
+      }
       onEndReached={onEndReached}
+      onLayout={(event) => (listHeight.current = event.nativeEvent.layout.height)}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
@@ -79,6 +115,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     gap: SPACING.md,
     paddingHorizontal: GUTTER,
-    paddingVertical: SPACING.sm,
+    paddingVertical: VERTICAL_PADDING,
   },
+  status: { gap: SPACING.md },
 });

@@ -11,7 +11,7 @@ export interface QuestionInput {
   setText(text: string): void;
   error: string | null;
   /** Returns true and empties the input when the question was sent. Otherwise the text is kept. */
-  send(): boolean;
+  submitText(): boolean;
 }
 
 export function useQuestionInput(scopeItemId: string | null): QuestionInput {
@@ -25,7 +25,7 @@ export function useQuestionInput(scopeItemId: string | null): QuestionInput {
     text,
     setText,
     error: isTooLong ? t('ask.tooLong', { maxLength: MAX_QUESTION_LENGTH }) : null,
-    send() {
+    submitText() {
       const isSent =
         question !== '' && !isTooLong && dispatch(sendQuestion({ text: question, scopeItemId }));
       if (isSent) setText('');
