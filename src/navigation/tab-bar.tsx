@@ -1,12 +1,12 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type AccessibilityProps } from 'react-native';
 
 import { AppText } from '@/components/atoms/app-text';
 import { Icon } from '@/components/atoms/icon';
 import { Touchable } from '@/components/atoms/touchable';
-import { SPACING } from '@/constants/theme';
+import { FONTS, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
 import type { TabRoutes } from './routes';
@@ -27,8 +27,21 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
     >
       {state.routes.map((route, index) => {
         const name = route.name as keyof TabRoutes;
+        const label = t(`tabs.${name}`);
         const isSelected = index === state.index;
         const color = isSelected ? 'textPrimary' : 'textSecondary';
+        // iOS has no trait for the tab role, so the label says it, as in React Navigation's own bar.
+        const roleProps: AccessibilityProps =
+          Platform.OS === 'ios'
+            ? {
+                role: 'button',
+                'aria-label': t('tabs.position', {
+                  label,
+                  number: index + 1,
+                  total: state.routes.length,
+                }),
+              }
+            : { role: 'tab' };
 
         function selectTab(): void {
           // Lists scroll to their top on this event.
@@ -40,14 +53,22 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           <Touchable
             key={route.key}
             testID={`tab-${name}`}
-            role="tab"
+            {...roleProps}
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={label}
             aria-selected={isSelected}
             onPress={selectTab}
             style={styles.tab}
           >
             <Icon name={TAB_ICONS[name]} size={24} color={color} />
-            <AppText variant="caption" color={color} numberOfLines={1} maxFontSizeMultiplier={1.3}>
-              {t(`tabs.${name}`)}
+            <AppText
+              variant="caption"
+              color={color}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.3}
+              style={isSelected && styles.selectedLabel}
+            >
+              {label}
             </AppText>
           </Touchable>
         );
@@ -59,4 +80,5 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', paddingHorizontal: SPACING.sm },
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: SPACING.sm, paddingBottom: 6 },
+  selectedLabel: { fontFamily: FONTS.bold },
 });

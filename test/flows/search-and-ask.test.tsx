@@ -22,7 +22,7 @@ const QUESTION = 'What did I note about the budget?';
 async function launchWithItems(tabName) {
   const app = await renderApp({ items: [MEMO, NOTE] });
   await app.waitForIdleQueue();
-  if (tabName) await app.press(tabName, 'tab');
+  if (tabName) await app.selectTab(tabName);
   return app;
 }
 
@@ -71,14 +71,14 @@ describe('Search', () => {
   });
 
   it('drops an item that was deleted while another tab was selected', async () => {
-    const { press } = await launchWithItems('Search');
-    await press('Home', 'tab');
+    const { press, selectTab } = await launchWithItems('Search');
+    await selectTab('Home');
     await press(/^Lunch/);
     await press('More actions');
     await press('Delete');
     await press('Delete item');
 
-    await press('Search', 'tab');
+    await selectTab('Search');
 
     expect(getResultTitles()).toEqual(['Monday memo']);
   });
@@ -174,6 +174,19 @@ describe('Ask', () => {
     await app.press('Clear');
 
     expect(screen.getByText('Try asking')).toBeOnTheScreen();
+  });
+
+  it('clears a question that failed with the conversation', async () => {
+    const app = await launchWithItems('Ask');
+    await askQuestion(app);
+    jest
+      .spyOn(app.services.localAI, 'answerQuestion')
+      .mockRejectedValueOnce(new CodedError('modelBusy', 'busy'));
+    await askQuestion(app);
+
+    await app.pressInOrder('Clear conversation', 'Clear');
+
+    expect(screen.queryByText(QUESTION)).toBeNull();
   });
 
   it('links to keyword search while AI is unavailable', async () => {
