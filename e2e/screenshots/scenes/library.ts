@@ -23,7 +23,7 @@ export const scenes: Scene[] = [
     name: 'library',
     isMain: true,
     hasSampleLibrary: true,
-    async run({ press, takeShot, waitForText }) {
+    async run({ page, press, takeShot, waitForText }) {
       await waitForText('This phone holds the only copy');
       await takeShot('only-copy');
       await press('Dismiss');
@@ -36,21 +36,29 @@ export const scenes: Scene[] = [
       await takeShot('menu');
       await press('Delete');
       await takeShot('delete');
-      await press('Cancel');
-      await press('Back');
+      await press('Delete item');
+      await waitForText('Item deleted');
+      await takeShot('toast');
       await press(/^Expense policy, revised/);
-      await waitForText('Full text');
+      await page.getByLabel('Open page 2').scrollIntoViewIfNeeded();
       await takeShot('scan');
       await press('Open page 2');
       await takeShot('page-viewer');
+      await page
+        .getByRole('img', { name: 'Page 2 of 3' })
+        .dblclick({ position: { x: 20, y: 100 } });
+      await takeShot('page-zoomed');
       await press('Close');
       await press('Edit');
       await waitForText('Add tag');
       await takeShot('editor');
+      await page.getByText('Draft kept automatically').scrollIntoViewIfNeeded();
+      await takeShot('editor-end');
     },
   },
   {
     name: 'editor',
+    isMain: true,
     hasSampleLibrary: true,
     async run({ press, fill, takeShot, setChoice, waitForText }) {
       await press('New note');
@@ -123,6 +131,19 @@ export const scenes: Scene[] = [
       await waitForText('already exists');
       await takeShot('merge-offer');
       await press('Cancel');
+      await press('New category');
+      await fill('Category name', 'Ideas');
+      await press('Create');
+      await waitForText('You already have');
+      await takeShot('name-taken');
+      await fill('Category name', 'Audits');
+      await press('Create');
+      await press('Options for Training');
+      await press('Delete');
+      await takeShot('delete');
+      await press('Delete category');
+      await waitForText('Uncategorised');
+      await takeShot('uncategorised');
       await press('Tags');
       await waitForText('#travel');
       await takeShot('tags');

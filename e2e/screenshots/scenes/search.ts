@@ -30,6 +30,8 @@ export const scenes: Scene[] = [
       await press('Remove filter Past month');
       await press('Date');
       await press('Choose dates…');
+      await takeShot('calendar');
+      await press('Previous month');
       await press(/day 6 /);
       await press(/day 15 /);
       await takeShot('custom-dates');
@@ -39,7 +41,7 @@ export const scenes: Scene[] = [
     name: 'ask',
     isMain: true,
     hasSampleLibrary: true,
-    async run({ press, fill, takeShot, waitForText, waitForIdleQueue, setChoice }) {
+    async run({ press, fill, takeShot, waitForText, waitForIdleQueue, setChoice, runAction }) {
       async function askQuestion(question: string) {
         await fill('Ask a question', question);
         await press('Send question');
@@ -78,6 +80,12 @@ export const scenes: Scene[] = [
       await press('Delete item');
       await waitForText('This item was deleted.');
       await takeShot('deleted-source');
+      await fill('Ask a question', 'When is the draft due? '.repeat(100));
+      await takeShot('too-long');
+      await setChoice('AI availability', 'languageNotSupported');
+      await runAction('Background for 5 s');
+      await waitForText('Find out why');
+      await takeShot('unsupported-thread');
     },
   },
   {

@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import type { SampleItem } from '../../../dev/samples/sample-item';
 import type { Scene } from '../scene';
 
@@ -12,25 +10,15 @@ const ITEMS_IN_EACH_STATE: SampleItem[] = [
   { title: 'Roadmap whiteboard', pageNames: ['roadmap-whiteboard'] },
 ];
 
-function runSql(page: Page, sql: string): Promise<void> {
-  return page.evaluate(
-    (statement) => window.devSession!.getRuntime().dependencies.library.database.run(statement),
-    sql,
-  );
-}
-
 export const scenes: Scene[] = [
   {
     name: 'item-states',
     choices: { Embedder: 'not ready' },
-    async run({ page, press, addItems, dispatch, takeShot, waitForText }) {
+    async run({ page, press, addItems, runSql, dispatch, takeShot, waitForText }) {
       await addItems(ITEMS_IN_EACH_STATE);
-      await runSql(page, `UPDATE pages SET image_path = 'media/missing.jpg'`);
-      await runSql(
-        page,
-        `UPDATE items SET conflict_of_id = (SELECT id FROM items WHERE is_pinned)
-         WHERE source = 'manual' AND NOT is_pinned`,
-      );
+      await runSql(`UPDATE pages SET image_path = 'media/missing.jpg'`);
+      await runSql(`UPDATE items SET conflict_of_id = (SELECT id FROM items WHERE is_pinned)
+         WHERE source = 'manual' AND NOT is_pinned`);
       await dispatch(LIBRARY_CHANGED);
       await waitForText('Conflict copy');
       await takeShot('home');
@@ -43,16 +31,36 @@ export const scenes: Scene[] = [
       await takeShot('no-transcript');
       await press('Back');
       await press(/^Roadmap whiteboard/);
+      await page.getByLabel('Open page 1').scrollIntoViewIfNeeded();
       await waitForText('Missing');
       await takeShot('missing-page');
       await press('Open page 1');
       await waitForText('no longer on this phone');
       await takeShot('missing-page-viewer');
       await press('Close');
-      await runSql(page, `DELETE FROM items WHERE source = 'scan'`);
+      await runSql(`DELETE FROM items WHERE source = 'scan'`);
       await dispatch(LIBRARY_CHANGED);
       await waitForText('This item was deleted');
       await takeShot('deleted');
+    },
+  },
+  {
+    name: 'drafts',
+    async run({ page, press, fill, runSql, takeShot, waitForText }) {
+      for (const text of ['Order toner', 'Book room 4', 'Call the courier', 'Renew badges']) {
+        await press('New note');
+        await fill('Text', text);
+        await press('Close');
+        await press('Keep draft');
+      }
+      await page
+        .getByText('Show all 4 drafts')
+        .evaluate((label) => label.scrollIntoView({ block: 'center' }));
+      await takeShot('collapsed');
+      await runSql('DELETE FROM drafts');
+      await press(/^Book room 4/);
+      await waitForText('This draft is gone');
+      await takeShot('missing');
     },
   },
   {
