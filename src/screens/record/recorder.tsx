@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Badge } from '@/components/atoms/badge';
 import { playHaptic } from '@/components/atoms/haptics';
 import { ScreenHeader } from '@/components/molecules/screen-header';
 import { SPACING } from '@/constants/theme';
@@ -21,10 +20,10 @@ import { useGetSpeechSupportQuery } from '@/store/recording-api';
 
 import { LiveTranscript } from './live-transcript';
 import { PermissionDenied } from './permission-denied';
+import { RecordingBadge } from './recording-badge';
 import { RecordingControls } from './recording-controls';
 import { RecordingMeter } from './recording-meter';
 import { RecordingNotices } from './recording-notices';
-import { useLanguageName } from './use-language-name';
 import { useRecordingSession } from './use-recording-session';
 import { useRecordingStart } from './use-recording-start';
 
@@ -49,7 +48,6 @@ export function Recorder({ draft }: { draft: Draft }): ReactElement {
   const [session, state] = useRecordingSession(draft);
   const recordingStart = useRecordingStart(session);
   const { data: support } = useGetSpeechSupportQuery(undefined);
-  const language = useLanguageName(support?.language ?? '');
 
   const phase = getRecordingPhase(state);
   const hasContent = phase !== 'idle';
@@ -84,12 +82,7 @@ export function Recorder({ draft }: { draft: Draft }): ReactElement {
     <>
       <ScreenHeader backIcon="close" onBack={navigation.goBack}>
         {support && !recordingStart.deniedPermission && (
-          <View style={styles.badge}>
-            <Badge
-              icon="shield"
-              label={isTranscribed ? t('record.onDevice', { language }) : t('record.audioOnly')}
-            />
-          </View>
+          <RecordingBadge language={support.language} isTranscribed={isTranscribed} />
         )}
       </ScreenHeader>
       {recordingStart.deniedPermission ? (
@@ -135,7 +128,6 @@ export function Recorder({ draft }: { draft: Draft }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  badge: { flexShrink: 1, flexDirection: 'row', paddingRight: 10 },
   body: { flex: 1, gap: SPACING.xl, paddingTop: SPACING.xs, paddingHorizontal: SPACING.xxl },
   compactBody: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
 });
