@@ -35,13 +35,13 @@ export function IncomingShareReceiver(): ReactElement {
   const [inboxMutex] = useState(() => new Mutex());
   const { shareInbox } = dependencies.services;
 
-  function presentResult({ draftIds, failures, isComplete }: QueueResult): void {
-    if (isComplete && draftIds.length === 1) {
-      navigation.dispatch(StackActions.push('Editor', { draftId: draftIds[0] }));
-    } else if (draftIds.length > 0) {
-      showToast(t('import.draftsAdded', { count: draftIds.length }));
-    }
-    void showFailures(failures, { isPartial: draftIds.length > 0 });
+  async function presentResult({ draftIds, failures, isComplete }: QueueResult): Promise<void> {
+    const opensEditor = isComplete && draftIds.length === 1;
+    const hasDrafts = draftIds.length > 0;
+    if (opensEditor) navigation.dispatch(StackActions.push('Editor', { draftId: draftIds[0] }));
+    // A toast would cover the sheet.
+    await showFailures(failures, { isPartial: hasDrafts });
+    if (hasDrafts && !opensEditor) showToast(t('import.draftsAdded', { count: draftIds.length }));
   }
 
   async function receiveShare(): Promise<void> {
@@ -51,7 +51,7 @@ export function IncomingShareReceiver(): ReactElement {
       if (share) await queue.addShare(share, options);
       // The lock may have changed while the share was stored.
       if (!selectIsActiveAndUnlocked(store.getState())) return;
-      presentResult(await queue.drainShares(options));
+      void presentResult(await queue.drainShares(options));
     });
   }
 

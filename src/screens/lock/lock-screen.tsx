@@ -11,6 +11,7 @@ import { ScreenBody } from '@/components/molecules/screen-body';
 import { ThemeProvider } from '@/components/organisms/theme-provider';
 import { SPACING } from '@/constants/theme';
 import { useAndroidBack } from '@/hooks/use-android-back';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useTheme } from '@/hooks/use-theme';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectLock } from '@/store/lock/lock-slice';
@@ -25,6 +26,10 @@ export function LockScreen(): ReactElement {
   const { scheme } = useTheme();
   const { lastOutcome, lockCount } = useAppSelector(selectLock);
   const biometrics = useEnrolledBiometrics();
+  const isLargeText = useIsLargeText();
+  const failure = lastOutcome === 'failed' || lastOutcome === 'lockedOut' ? lastOutcome : null;
+  // At large text, a hint and a failure together would push Retry off a small screen.
+  const hasHint = biometrics !== undefined && !(failure && isLargeText);
   useAndroidBack(() => BackHandler.exitApp());
 
   function showPrompt(): void {
@@ -44,9 +49,7 @@ export function LockScreen(): ReactElement {
 
   const footer = (
     <>
-      {(lastOutcome === 'failed' || lastOutcome === 'lockedOut') && (
-        <Notice tone="danger" message={t(`lock.${lastOutcome}`)} />
-      )}
+      {failure && <Notice tone="danger" message={t(`lock.${failure}`)} />}
       <Button label={t('common.retry')} icon={getBiometricsIcon(biometrics)} onPress={showPrompt} />
     </>
   );
@@ -61,7 +64,7 @@ export function LockScreen(): ReactElement {
             {t('lock.title')}
           </AppText>
           <AppText color="textSecondary" isCentered style={styles.hint}>
-            {biometrics !== undefined && t(`lock.hints.${biometrics ?? 'passcode'}`)}
+            {hasHint && t(`lock.hints.${biometrics ?? 'passcode'}`)}
           </AppText>
         </ScreenBody>
       </Screen>

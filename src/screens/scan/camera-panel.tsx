@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { IconButton } from '@/components/atoms/icon-button';
 import { RADII, SPACING } from '@/constants/theme';
@@ -14,6 +14,9 @@ import { ScanHeader } from './scan-header';
 import type { CameraStatus } from './use-camera-status';
 import type { Shutter } from './use-shutter';
 import { Viewfinder } from './viewfinder';
+
+/** In a shorter window, the icon would push the button of a camera problem out of the frame. */
+const MIN_HEIGHT_FOR_PROBLEM_ICON = 700;
 
 interface CameraPanelProps {
   title: string;
@@ -36,6 +39,7 @@ export function CameraPanel({
   const [isTorchOn, setIsTorchOn] = useState(false);
   const isFocused = useIsFocused();
   const isAppVisible = useAppSelector(selectIsActiveAndUnlocked);
+  const { height, fontScale } = useWindowDimensions();
   const { state } = cameraStatus;
 
   return (
@@ -61,7 +65,10 @@ export function CameraPanel({
         )}
         {(state === 'denied' || state === 'unavailable') && (
           <ScrollView contentContainerStyle={styles.problem}>
-            <CameraProblem problem={state}>
+            <CameraProblem
+              problem={state}
+              hasIcon={height >= MIN_HEIGHT_FOR_PROBLEM_ICON * fontScale}
+            >
               <CameraProblemAction problem={state} isCompact onRetry={cameraStatus.retryCamera} />
             </CameraProblem>
           </ScrollView>

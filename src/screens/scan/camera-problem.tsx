@@ -10,14 +10,19 @@ type Problem = 'denied' | 'unavailable';
 
 interface CameraProblemProps {
   problem: Problem;
+  hasIcon?: boolean;
   children?: ReactNode;
 }
 
-export function CameraProblem({ problem, children }: CameraProblemProps): ReactElement {
+export function CameraProblem({
+  problem,
+  hasIcon = true,
+  children,
+}: CameraProblemProps): ReactElement {
   const { t } = useTranslation();
   return (
     <EmptyState
-      icon="cameraOff"
+      icon={hasIcon ? 'cameraOff' : undefined}
       source="scan"
       title={t(`scan.camera.${problem}Title`)}
       message={t(`scan.camera.${problem}Message`)}

@@ -10,6 +10,7 @@ import { ScreenBody } from '@/components/molecules/screen-body';
 import { ScreenHeader } from '@/components/molecules/screen-header';
 import { SPACING } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import type { Draft } from '@/lib/drafts/draft';
 import { MAX_PAGE_COUNT } from '@/lib/limits';
 import { useAddPageMutation } from '@/store/scan-api';
@@ -46,10 +47,14 @@ export function CaptureView({
   const [addPage] = useAddPageMutation();
   const removePage = useRemovePage(draft);
   const shutter = useShutter((photoUri) => addPage({ draftId: draft.id, photoUri }).unwrap());
+  const isLargeText = useIsLargeText();
   const { state } = cameraStatus;
   const pageCount = draft.pages.length;
   const isFull = pageCount >= MAX_PAGE_COUNT;
   const pageCountText = t('common.pageCount', { count: pageCount });
+  // At large text the count does not fit beside the shutter.
+  const doneLabel =
+    pageCount === 0 || isLargeText ? t('common.done') : t('scan.done', { count: pageCount });
   useAnnouncement(pageCount > 0 ? pageCountText : null);
 
   if (pageCount === 0 && (state === 'denied' || state === 'unavailable')) {
@@ -132,7 +137,7 @@ export function CaptureView({
         }
         trailing={
           <Button
-            label={pageCount > 0 ? t('scan.done', { count: pageCount }) : t('common.done')}
+            label={doneLabel}
             isCompact
             isDisabled={pageCount === 0 || shutter.isCapturing}
             onPress={onDone}

@@ -11,6 +11,7 @@ import { GUTTER, RADII, SPACING } from '@/constants/theme';
 import { useAction } from '@/hooks/use-action';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useDependencies } from '@/hooks/use-dependencies';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useTheme } from '@/hooks/use-theme';
 import type { Draft, DraftPage } from '@/lib/drafts/draft';
 import { useMovePageMutation, useRotatePageMutation } from '@/store/scan-api';
@@ -27,12 +28,13 @@ interface ToolButtonProps {
 }
 
 function ToolButton({ icon, label, isDisabled, onPress }: ToolButtonProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <Touchable
       aria-label={label}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={styles.tool}
+      style={[styles.tool, isLargeText && styles.largeTool]}
     >
       <Icon name={icon} />
       <AppText variant="caption" color="textPrimary" numberOfLines={1} adjustsFontSizeToFit>
@@ -124,15 +126,18 @@ const styles = StyleSheet.create({
   image: { flex: 1 },
   tools: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
     marginTop: SPACING.md,
     marginHorizontal: SPACING.sm,
     borderRadius: RADII.card,
   },
   tool: {
-    flex: 1,
+    width: '20%',
     alignItems: 'center',
     gap: SPACING.xs,
     paddingVertical: SPACING.md,
     paddingHorizontal: 2,
   },
+  largeTool: { width: '33%', paddingVertical: SPACING.sm },
 });

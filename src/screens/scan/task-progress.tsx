@@ -9,9 +9,19 @@ import { PageImage } from '@/components/molecules/page-image';
 import { ScreenBody } from '@/components/molecules/screen-body';
 import { SPACING } from '@/constants/theme';
 import { useDependencies } from '@/hooks/use-dependencies';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 
 import { TaskStatus } from './task-status';
 import type { PageProgress } from './use-page-task';
+
+function TaskPicture({ progress }: { progress: PageProgress }): ReactElement {
+  const { fileStore } = useDependencies().library;
+  return progress.stage === 'recognising' ? (
+    <PageImage uri={fileStore.getUri(progress.imagePath)} variant="thumbnail" style={styles.page} />
+  ) : (
+    <IconTile icon={progress.unit === 'page' ? 'pdf' : 'download'} source="scan" size={72} />
+  );
+}
 
 interface TaskProgressProps {
   progress: PageProgress;
@@ -25,9 +35,8 @@ export function TaskProgress({
   onCancel,
 }: TaskProgressProps): ReactElement {
   const { t } = useTranslation();
-  const { fileStore } = useDependencies().library;
-  const isRecognising = progress.stage === 'recognising';
-  const unreadPageNumbers = isRecognising ? progress.unreadPageNumbers : [];
+  const isLargeText = useIsLargeText();
+  const unreadPageNumbers = progress.stage === 'recognising' ? progress.unreadPageNumbers : [];
 
   return (
     <ScreenBody
@@ -52,15 +61,7 @@ export function TaskProgress({
         </>
       }
     >
-      {isRecognising ? (
-        <PageImage
-          uri={fileStore.getUri(progress.imagePath)}
-          variant="thumbnail"
-          style={styles.page}
-        />
-      ) : (
-        <IconTile icon={progress.unit === 'page' ? 'pdf' : 'download'} source="scan" size={72} />
-      )}
+      {!isLargeText && <TaskPicture progress={progress} />}
       <TaskStatus progress={progress} />
     </ScreenBody>
   );

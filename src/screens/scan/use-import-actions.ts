@@ -33,16 +33,16 @@ export function useImportActions(draft: Draft, task: PageTask): ImportActions {
     const { noteDraftIds, failures } = await task.runTask((options) =>
       importFiles(dependencies, draft.id, files, options),
     );
-    const [noteDraftId] = noteDraftIds;
+    const noteCount = noteDraftIds.length;
+    const failedFileCount = failures.filter((failure) => failure.pageNumber === undefined).length;
     const isOnlyContent = files.length === 1 && !hasUnsavedContent(draft);
 
-    if (noteDraftId && isOnlyContent && navigation.isFocused()) {
-      navigation.dispatch(StackActions.replace('Editor', { draftId: noteDraftId }));
-    } else if (noteDraftId) {
-      showToast(t('import.notesAdded', { count: noteDraftIds.length }));
+    if (noteCount === 1 && isOnlyContent && navigation.isFocused()) {
+      return navigation.dispatch(StackActions.replace('Editor', { draftId: noteDraftIds[0] }));
     }
-    const failedFileCount = failures.filter((failure) => failure.pageNumber === undefined).length;
+    // A toast would cover the sheet.
     await showFailures(failures, { isPartial: failedFileCount < files.length });
+    if (noteCount > 0) showToast(t('import.notesAdded', { count: noteCount }));
   }
 
   function importPhotos(): void {
