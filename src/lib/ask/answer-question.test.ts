@@ -137,6 +137,20 @@ describe('not found', () => {
     expect(await readAnswer()).toMatchObject({ isNotFound: true, text: '', citations: [] });
   });
 
+  it('is the outcome when the only source is deleted while the model runs', async () => {
+    generate.mockImplementation(async () => {
+      await deleteItem(library, budgetId);
+      return JSON.stringify({ found: true, answer: 'Travel was capped.', sources: [1] });
+    });
+
+    await answerQuestion(library, { question });
+
+    expect(await listChatMessages(library.database, 0)).toMatchObject([
+      { isNotFound: true, text: '' },
+      { text: question },
+    ]);
+  });
+
   it.each([
     ['finds no answer', { found: false, sources: [1] }],
     ['cites nothing', { sources: [] }],

@@ -1,5 +1,7 @@
 import { writeChatMessage, type ChatMessage, type StoredCitation } from '@/lib/chat/chat-messages';
 import { createCitation } from '@/lib/chat/citations';
+import type { SqlExecutor } from '@/lib/database/serialized-database';
+import { isItemDeleted } from '@/lib/items/delete-item';
 import type { Library } from '@/lib/library';
 import { findBestSentence } from '@/lib/search/best-sentence';
 import { markRecordChanged } from '@/lib/sync/record-changes';
@@ -24,6 +26,8 @@ export interface AskRequest {
   signal?: AbortSignal;
   onProgress?(progress: AskProgress): void;
 }
+
+type NewMessage = Omit<ChatMessage, 'id' | 'createdAt'>;
 
 function validateQuestion(question: string): void {
   if (isBlank(question)) throw new CodedError('questionEmpty', 'question is blank');
@@ -86,23 +90,32 @@ function createCitations(question: string, { text, sources }: GeneratedAnswer): 
     });
 }
 
-function storeMessages(
+async function hasDeletedSource(
+  transaction: SqlExecutor,
+  { sources }: GeneratedAnswer,
+): Promise<boolean> {
+  for (const { itemId } of sources) {
+    if (await isItemDeleted(transaction, itemId)) return true;
+  }
+  return false;
+}
+
+async function storeMessages(
   library: Library,
-  messages: readonly Omit<ChatMessage, 'id' | 'createdAt'>[],
+  transaction: SqlExecutor,
+  messages: readonly NewMessage[],
 ): Promise<void> {
-  return library.database.runTransaction(async (transaction) => {
-    const newest = await transaction.queryFirst<{ createdAt: number | null }>(
-      'SELECT max(created_at) AS createdAt FROM chat_messages',
-    );
-    const currentTime = library.getCurrentTime();
-    // The thread stays in order when the clock is set back.
-    const firstTime = Math.max(currentTime, (newest?.createdAt ?? 0) + 1);
-    for (const [index, message] of messages.entries()) {
-      const id = library.createId();
-      await writeChatMessage(transaction, { ...message, id, createdAt: firstTime + index });
-      await markRecordChanged(transaction, 'chatMessage', id, currentTime);
-    }
-  });
+  const newest = await transaction.queryFirst<{ createdAt: number | null }>(
+    'SELECT max(created_at) AS createdAt FROM chat_messages',
+  );
+  const currentTime = library.getCurrentTime();
+  // The thread stays in order when the clock is set back.
+  const firstTime = Math.max(currentTime, (newest?.createdAt ?? 0) + 1);
+  for (const [index, message] of messages.entries()) {
+    const id = library.createId();
+    await writeChatMessage(transaction, { ...message, id, createdAt: firstTime + index });
+    await markRecordChanged(transaction, 'chatMessage', id, currentTime);
+  }
 }
 
 /**
@@ -120,7 +133,7 @@ export async function answerQuestion(library: Library, request: AskRequest): Pro
   );
 
   const scopeItemId = request.scopeItemId ?? null;
-  await storeMessages(library, [
+  const messages: NewMessage[] = [
     { role: 'user', text: question, isNotFound: false, citations: [], scopeItemId },
     {
       role: 'assistant',
@@ -129,6 +142,13 @@ export async function answerQuestion(library: Library, request: AskRequest): Pro
       citations: answer ? createCitations(question, answer) : [],
       scopeItemId,
     },
-  ]);
+  ];
+  const isStored = await library.database.runTransaction(async (transaction) => {
+    if (answer && (await hasDeletedSource(transaction, answer))) return false;
+    await storeMessages(library, transaction, messages);
+    return true;
+  });
+  // The dropped answer repeats an item that was deleted while the model ran.
+  if (!isStored) return answerQuestion(library, request);
   return answer ? 'answered' : 'notFound';
 }
