@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/atoms/button';
 import { Icon } from '@/components/atoms/icon';
@@ -10,6 +11,7 @@ import { EmptyState } from '@/components/molecules/empty-state';
 import { FileCard } from '@/components/molecules/file-card';
 import { Notice } from '@/components/molecules/notice';
 import { ScreenBody } from '@/components/molecules/screen-body';
+import { MIN_TARGET_SIZE } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useLeaveConfirmation } from '@/hooks/use-leave-confirmation';
 import { useTransferErrorMessage } from '@/hooks/use-transfer-error-message';
@@ -17,6 +19,15 @@ import type { ExportPart, ExportResult } from '@/lib/archive/export-library';
 import { formatFileSize } from '@/lib/share/file-size';
 
 import { useExportDelivery } from './use-export-delivery';
+
+function SavedMarker(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View accessible role="img" aria-label={t('export.partSaved')} style={styles.marker}>
+      <Icon name="checkCircle" color="success" />
+    </View>
+  );
+}
 
 interface SaveExportStepProps {
   result: ExportResult;
@@ -43,7 +54,7 @@ export function SaveExportStep({ result }: SaveExportStepProps): ReactElement {
   }
 
   function renderPartControl({ path, name }: ExportPart): ReactElement | null {
-    if (savedPaths.includes(path)) return <Icon name="checkCircle" color="success" />;
+    if (savedPaths.includes(path)) return <SavedMarker />;
     if (onlyPart) return null;
     const label = t('export.sharePart', { name });
     return <IconButton icon="share" label={label} onPress={() => sharePart(path)} />;
@@ -53,6 +64,7 @@ export function SaveExportStep({ result }: SaveExportStepProps): ReactElement {
     <Button label={t('common.done')} onPress={() => navigation.goBack()} />
   ) : (
     <>
+      {error !== null && <Notice tone="danger" message={getErrorMessage(error)} />}
       <Button label={t('export.save')} icon="category" isBusy={isSaving} onPress={saveParts} />
       {onlyPart && (
         <Button
@@ -67,7 +79,6 @@ export function SaveExportStep({ result }: SaveExportStepProps): ReactElement {
 
   return (
     <ScreenBody footer={footer}>
-      {error !== null && <Notice tone="danger" message={getErrorMessage(error)} />}
       <EmptyState
         illustration={<Logo width={88} />}
         title={t(`export.${status}.title`)}
@@ -84,3 +95,6 @@ export function SaveExportStep({ result }: SaveExportStepProps): ReactElement {
     </ScreenBody>
   );
 }
+
+// As wide as the button that it replaces.
+const styles = StyleSheet.create({ marker: { width: MIN_TARGET_SIZE, alignItems: 'center' } });

@@ -6,6 +6,7 @@ import { selectIsOnlyCopy } from '@/store/transfer-api';
 
 import { createTestLibrary } from '../../../test/create-test-library';
 import { createTestServices } from '../../../test/create-test-services';
+import { editZipJson } from '../../../test/edit-zip';
 import { exportBytes } from '../../../test/export-and-restore';
 import { listItems, listTemporaryPaths } from '../../../test/library-state';
 import { renderInStack } from '../../../test/render-in-stack';
@@ -63,6 +64,15 @@ it('still calls the phone the only copy when it has items of its own', async () 
   await pressButton('Restore');
 
   expect(selectIsOnlyCopy(store.getState())).toBe(true);
+});
+
+it('does not call the restore complete after one part of three', async () => {
+  const part = editZipJson(await createExport(), 'manifest.json', { partNumber: 2, partCount: 3 });
+  const { pressButton } = await renderAndChooseFile(part);
+
+  await pressButton('Restore');
+
+  expect(screen.getByRole('heading', { name: 'Part 2 of 3 restored' })).toBeOnTheScreen();
 });
 
 it('names the cause of a refusal', async () => {

@@ -8,7 +8,6 @@ import { Logo } from '@/components/atoms/logo';
 import { EmptyState } from '@/components/molecules/empty-state';
 import { ListGroup } from '@/components/molecules/list-group';
 import { ListRow } from '@/components/molecules/list-row';
-import { Notice } from '@/components/molecules/notice';
 import { ScreenBody } from '@/components/molecules/screen-body';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import type { Manifest } from '@/lib/archive/archive-format';
@@ -35,7 +34,10 @@ export function RestoreSummaryStep({
   const navigation = useNavigation();
   const rows = OUTCOME_ROWS.filter(({ outcome }) => outcome === 'added' || result[outcome] > 0);
   const isUpToDate = result.existing > 0 && result.added + result.conflict === 0;
-  const summary = t(isUpToDate ? 'restore.upToDate' : 'restore.complete', { returnObjects: true });
+  const summary =
+    partCount > 1
+      ? t('restore.partComplete', { returnObjects: true, partNumber, partCount })
+      : t(isUpToDate ? 'restore.upToDate' : 'restore.complete', { returnObjects: true });
   useAnnouncement(summary.title);
 
   const footer = (
@@ -65,7 +67,6 @@ export function RestoreSummaryStep({
           />
         ))}
       </ListGroup>
-      {partCount > 1 && <Notice message={t('restore.part', { partNumber, partCount })} />}
     </ScreenBody>
   );
 }
