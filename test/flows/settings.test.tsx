@@ -175,7 +175,7 @@ describe('Delete all data', () => {
     return {
       ...app,
       async confirmDeletion() {
-        await app.fill('Type DELETE to confirm', 'delete ');
+        await app.fill('Type “DELETE” to confirm', 'delete ');
         await app.press('Delete everything');
         await advanceTime();
       },
@@ -185,7 +185,7 @@ describe('Delete all data', () => {
   it('is disabled until the word is typed', async () => {
     const { fill } = await openDeletion();
 
-    await fill('Type DELETE to confirm', 'DELET');
+    await fill('Type “DELETE” to confirm', 'DELET');
 
     expect(screen.getByRole('button', { name: 'Delete everything' })).toBeDisabled();
   });

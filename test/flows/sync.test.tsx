@@ -174,7 +174,7 @@ describe('turning off', () => {
 describe('Delete all data', () => {
   async function confirmDeletion({ press, fill }: Awaited<ReturnType<typeof renderApp>>) {
     await press('Delete all data');
-    await fill('Type DELETE to confirm', 'DELETE');
+    await fill('Type “DELETE” to confirm', 'DELETE');
     await press('Delete everything');
   }
 

@@ -51,7 +51,6 @@ export function DeleteDataScreen(): ReactElement {
           <>
             <TextField
               label={t('deleteData.confirmationLabel')}
-              placeholder={t('deleteData.confirmationWord')}
               value={typedText}
               onChangeText={setTypedText}
               autoCapitalize="characters"

@@ -6,7 +6,7 @@ import { AppText } from '@/components/atoms/app-text';
 import { Badge } from '@/components/atoms/badge';
 import { Button } from '@/components/atoms/button';
 import { FadeIn } from '@/components/atoms/fade-in';
-import { Icon } from '@/components/atoms/icon';
+import { Icon, type IconName } from '@/components/atoms/icon';
 import { IconButton } from '@/components/atoms/icon-button';
 import { Logo } from '@/components/atoms/logo';
 import { ProgressBar } from '@/components/atoms/progress-bar';
@@ -15,6 +15,7 @@ import { ScreenBody } from '@/components/molecules/screen-body';
 import { GUTTER, RADII, SPACING } from '@/constants/theme';
 import { useAndroidBack } from '@/hooks/use-android-back';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useTheme } from '@/hooks/use-theme';
 
 import { useAdCountdown } from './use-ad-countdown';
@@ -27,9 +28,23 @@ const SLIDES = [
   { name: 'privacy', icon: 'shield', startSec: 10 },
 ] as const;
 
+function SlideIllustration({ icon }: { icon: IconName }): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.illustration}>
+      <Logo width={168} />
+      <View
+        style={[styles.disc, { backgroundColor: colors.primary, borderColor: colors.background }]}
+      >
+        <Icon name={icon} size={30} color="onPrimary" />
+      </View>
+    </View>
+  );
+}
+
 export function RewardedAdScreen({ onClose }: { onClose(rewarded: boolean): void }): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const elapsedSec = useAdCountdown(DURATION_SEC);
   const isComplete = elapsedSec === DURATION_SEC;
   const slide = SLIDES.findLast(({ startSec }) => startSec <= elapsedSec) ?? SLIDES[0];
@@ -66,17 +81,7 @@ export function RewardedAdScreen({ onClose }: { onClose(rewarded: boolean): void
         <IconButton icon="close" label={t('houseAd.close')} onPress={closeAd} />
       </View>
       <ScreenBody footer={footer} contentStyle={styles.content}>
-        <View style={styles.illustration}>
-          <Logo width={168} />
-          <View
-            style={[
-              styles.disc,
-              { backgroundColor: colors.primary, borderColor: colors.background },
-            ]}
-          >
-            <Icon name={slide.icon} size={30} color="onPrimary" />
-          </View>
-        </View>
+        {!isLargeText && <SlideIllustration icon={slide.icon} />}
         <AppText variant="overline">{t('paywall.overline')}</AppText>
         <FadeIn key={slide.name} style={styles.slide}>
           <AppText role="heading" variant="display" isCentered>

@@ -15,7 +15,7 @@ import { selectQuota } from '@/store/quota/quota-slice';
 import { settingsChanged } from '@/store/settings-slice';
 import { selectIsPremium } from '@/store/subscription/entitlement-slice';
 
-const MAX_PROFILE_SUMMARY_LENGTH = 60;
+const MAX_PROFILE_SUMMARY_LENGTH = 40;
 const APPEARANCES = ['system', 'light', 'dark'] as const;
 
 export function WorkProfileRow(): ReactElement {
@@ -65,11 +65,7 @@ export function AIStatusRow(): ReactElement {
       icon="ai"
       title={t('aiStatus.title')}
       value={
-        <AppText
-          variant="overline"
-          color={status === 'available' ? 'success' : 'textSecondary'}
-          maxFontSizeMultiplier={1.3}
-        >
+        <AppText variant="overline" color={status === 'available' ? 'success' : 'textSecondary'}>
           {t(`aiStatus.markers.${status}`)}
         </AppText>
       }

@@ -79,17 +79,18 @@ export function SubscriptionScreen(): ReactElement {
         </ListGroup>
         <ListGroup>
           <ListRow
+            icon="settings"
+            title={t('subscription.manage')}
+            subtitle={t('subscription.manageHint')}
+            onPress={() => runAction(openManagement)}
+          />
+          {/* Last, so that its result is next to it when the footer scrolls with the content. */}
+          <ListRow
             icon="refresh"
             title={t('subscription.restore')}
             value={runningAction && <Spinner label={t('common.loading')} />}
             hasChevron={false}
             onPress={restore}
-          />
-          <ListRow
-            icon="settings"
-            title={t('subscription.manage')}
-            subtitle={t('subscription.manageHint')}
-            onPress={() => runAction(openManagement)}
           />
         </ListGroup>
       </ScreenBody>

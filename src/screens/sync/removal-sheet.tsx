@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/atoms/button';
 import { Notice } from '@/components/molecules/notice';
 import { SheetHeader } from '@/components/molecules/sheet-header';
+import { useDoubleTapGuard } from '@/hooks/use-double-tap-guard';
 import { useAppDispatch } from '@/store/hooks';
 import { removeCloudCopy } from '@/store/sync/sync-thunks';
 
@@ -26,6 +27,7 @@ export function RemovalSheet({
 }: RemovalSheetProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const guardPress = useDoubleTapGuard();
   const provider = useProviderName();
   const [isCopyKept, setIsCopyKept] = useState(false);
   const { isBusy, errorMessage, runRequest } = useCloudRequest();
@@ -47,7 +49,7 @@ export function RemovalSheet({
           <Button
             label={t('sync.removal.codeConfirm')}
             variant="danger"
-            onPress={() => onClose(true)}
+            onPress={() => guardPress(() => onClose(true))}
           />
         </>
       ) : (
@@ -62,7 +64,7 @@ export function RemovalSheet({
           <Button
             label={t('sync.removal.keep')}
             isDisabled={isBusy}
-            onPress={() => setIsCopyKept(true)}
+            onPress={() => guardPress(() => setIsCopyKept(true))}
           />
           <Button
             label={t('sync.removal.remove')}
