@@ -6,6 +6,15 @@ const MEMO = {
   durationSec: 134,
 };
 
+const DELETE_NEW_DRAFTS_SQL = `
+  CREATE TEMP TRIGGER delete_new_drafts AFTER UPDATE ON drafts BEGIN DELETE FROM drafts; END`;
+
+const ADD_MISSING_CLIP_SQL = `
+  INSERT INTO audio_clips (id, item_id, position, file_path, duration_sec, language, levels)
+  SELECT 'missing', item_id, 1, 'media/missing.wav', 20, language, levels FROM audio_clips`;
+
+const LIBRARY_CHANGED = { type: 'lifecycle/libraryChanged' };
+
 async function startRecording(device: SceneDevice): Promise<void> {
   await device.press('Record');
   await device.press('Start recording');
@@ -27,18 +36,18 @@ export const scenes: Scene[] = [
     isMain: true,
     async run(device) {
       await device.press('Record');
-      await device.waitForText('On this phone · English');
+      await device.waitForText(/English$/);
       await device.takeShot('idle');
       await device.press('Start recording');
       await device.waitForText(/check whether/);
       await device.takeShot('recording');
-      await device.press('Pause');
-      await device.takeShot('paused');
-      await device.press('Resume');
-      await device.waitForText(/Book room/);
       await device.runAction('Receive a call');
       await device.waitForText(/A call or another app/);
       await device.takeShot('call');
+      await device.press('Resume');
+      await device.takeShot('resumed');
+      await device.press('Pause');
+      await device.takeShot('paused');
       await device.press('Close');
       await device.waitForText('Keep draft');
       await device.takeShot('leave');
@@ -61,6 +70,18 @@ export const scenes: Scene[] = [
       await device.runAction('Return to the app');
       await device.press('Start recording');
       await device.takeShot('speech');
+    },
+  },
+  {
+    name: 'record-revoked',
+    async run(device) {
+      await startRecording(device);
+      await device.waitForText(/twelve percent/);
+      await device.runAction('Receive a call');
+      await device.setChoice('Speech permission', 'denied');
+      await device.press('Resume');
+      await device.waitForText('Back to the memo');
+      await device.takeShot();
     },
   },
   {
@@ -128,6 +149,15 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'record-missing',
+    async run(device) {
+      await device.runSql(DELETE_NEW_DRAFTS_SQL);
+      await device.press('Record');
+      await device.waitForText('This draft is gone');
+      await device.takeShot();
+    },
+  },
+  {
     name: 'playback',
     isMain: true,
     async run(device) {
@@ -152,8 +182,17 @@ export const scenes: Scene[] = [
       await device.setChoice('Speech permission', 'denied');
       await transcribeAgain(device);
       await device.takeShot('permission');
+      await device.setChoice('Speech permission', 'granted');
+      await device.setChoice('Speech language', 'downloadable');
+      await transcribeAgain(device);
+      await device.waitForText('Download English');
+      await device.takeShot('language');
+      await device.runSql(ADD_MISSING_CLIP_SQL);
+      await device.dispatch(LIBRARY_CHANGED);
+      await device.waitForText(/Part of this recording/);
+      await device.takeShot('missing-clip');
       await device.runAction('Delete all audio files');
-      await device.dispatch({ type: 'lifecycle/libraryChanged' });
+      await device.dispatch(LIBRARY_CHANGED);
       await device.takeShot('missing-file');
     },
   },

@@ -43,6 +43,13 @@ function createPdf(name: string, pageCount: number): ChosenFile {
   return createFile(name, 'application/pdf', `%PDF-1.4\n${body}\ntrailer << /Root 1 0 R >>\n%%EOF`);
 }
 
+async function createBlankPhoto({ page }: SceneDevice): Promise<ChosenFile> {
+  const blankPage = await page.context().newPage();
+  const image = await blankPage.screenshot();
+  await blankPage.close();
+  return createFile('blank.png', 'image/png', image);
+}
+
 async function chooseFiles(
   { page }: SceneDevice,
   openPicker: () => Promise<void>,
@@ -54,10 +61,14 @@ async function chooseFiles(
   ]);
 }
 
-async function takePhotos({ press, waitForText }: SceneDevice, count: number): Promise<void> {
+function waitForPage({ page }: SceneDevice, pageNumber: number): Promise<void> {
+  return page.getByRole('button', { name: `Page ${pageNumber}`, exact: true }).waitFor();
+}
+
+async function takePhotos(device: SceneDevice, count: number): Promise<void> {
   for (let number = 1; number <= count; number++) {
-    await press('Take photo');
-    await waitForText(`Done · ${number}`);
+    await device.press('Take photo');
+    await waitForPage(device, number);
   }
 }
 
@@ -77,7 +88,7 @@ export const scenes: Scene[] = [
       await press('Import');
       await takeShot('import');
       await chooseFiles(device, () => press(/^Photos/), readPhotos(1));
-      await waitForText('Done · 4');
+      await waitForPage(device, 4);
       await press('Page 2');
       await takeShot('review');
       await press('Retake');
@@ -101,16 +112,14 @@ export const scenes: Scene[] = [
     name: 'scan-unread-page',
     choices: { 'Text recognition': 'slow' },
     async run(device) {
-      const { page, press, takeShot, waitForText } = device;
-      const blankImage = await page.screenshot({ clip: { x: 0, y: 200, width: 8, height: 11 } });
+      const { press, takeShot, waitForText } = device;
       await press('Scan');
       await press('Import');
-      await chooseFiles(device, () => press(/^Photos/), [
-        createFile('blank.png', 'image/png', blankImage),
-      ]);
-      await waitForText('Done · 1');
+      await chooseFiles(device, () => press(/^Photos/), [await createBlankPhoto(device)]);
+      await waitForPage(device, 1);
       await press('Take photo');
-      await press('Done · 2');
+      await waitForPage(device, 2);
+      await press(/^Done/);
       await waitForText('No text could be read');
       await takeShot('reading');
       await waitForText('Save');
@@ -126,7 +135,7 @@ export const scenes: Scene[] = [
       await device.waitForText("Sheaf can't use the camera");
       await device.takeShot();
       await chooseFiles(device, () => device.press('Import from photos'), readPhotos(2));
-      await device.waitForText('Done · 2');
+      await waitForPage(device, 2);
       await device.takeShot('pages');
     },
   },
@@ -164,7 +173,7 @@ export const scenes: Scene[] = [
     name: 'scan-limits',
     choices: { Camera: 'sample pages' },
     async run(device) {
-      const { page, press, setChoice, takeShot, waitForText } = device;
+      const { page, dispatch, press, runSql, setChoice, takeShot, waitForText } = device;
       await press('Scan');
       await waitForText('Take one photo for each page');
       await setChoice('Disk', 'full');
@@ -172,14 +181,16 @@ export const scenes: Scene[] = [
       await waitForText('out of storage');
       await takeShot('disk-full');
       await setChoice('Disk', 'has space');
+      await page.getByText('out of storage').waitFor({ state: 'hidden' });
       await takePhotos(device, 1);
-      await page.evaluate(
-        (sql) => window.devSession!.getRuntime().dependencies.library.database.run(sql),
-        REPEAT_PAGE_SQL,
-      );
+      await runSql(REPEAT_PAGE_SQL);
       await press('Take photo');
-      await waitForText('Done · 100');
+      await waitForText('An item holds 100 pages');
       await takeShot('100-pages');
+      await runSql('DELETE FROM drafts');
+      await dispatch({ type: 'lifecycle/libraryChanged' });
+      await waitForText('This scan is no longer here');
+      await takeShot('missing');
     },
   },
   {
@@ -196,6 +207,26 @@ export const scenes: Scene[] = [
       await runAction('Share text into Sheaf');
       await waitForText('Save');
       await takeShot('text');
+    },
+  },
+  {
+    name: 'incoming-share-locked',
+    settings: { lockEnabled: true },
+    choices: { 'Unlock prompt': 'cancelled' },
+    async run(device) {
+      const { page, press, runAction, setChoice, takeShot, waitForText } = device;
+      await waitForText('Sheaf is locked');
+      await runAction('Share text into Sheaf');
+      await page.getByText('Agenda for the').first().waitFor({ state: 'attached' });
+      await chooseFiles(device, () => runAction('Share files into Sheaf'), [
+        createFile('Budget.xlsx', 'application/octet-stream', 'PK'),
+        createFile('Actions.txt', 'text/plain', 'Book room four'),
+      ]);
+      await takeShot();
+      await setChoice('Unlock prompt', 'succeeded');
+      await press('Retry');
+      await waitForText("Some of this couldn't be imported");
+      await takeShot('unlocked');
     },
   },
 ];
