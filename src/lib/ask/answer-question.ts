@@ -1,7 +1,7 @@
 import { writeChatMessage, type ChatMessage, type StoredCitation } from '@/lib/chat/chat-messages';
 import { createCitation } from '@/lib/chat/citations';
 import type { SqlExecutor } from '@/lib/database/serialized-database';
-import { isItemDeleted } from '@/lib/items/delete-item';
+import { listItemsByIds } from '@/lib/items/list-items';
 import type { Library } from '@/lib/library';
 import { findBestSentence } from '@/lib/search/best-sentence';
 import { markRecordChanged } from '@/lib/sync/record-changes';
@@ -94,10 +94,8 @@ async function hasDeletedSource(
   transaction: SqlExecutor,
   { sources }: GeneratedAnswer,
 ): Promise<boolean> {
-  for (const { itemId } of sources) {
-    if (await isItemDeleted(transaction, itemId)) return true;
-  }
-  return false;
+  const itemIds = sources.map((source) => source.itemId);
+  return (await listItemsByIds(transaction, itemIds)).length < itemIds.length;
 }
 
 async function storeMessages(

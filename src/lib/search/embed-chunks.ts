@@ -98,9 +98,9 @@ function enqueueItems({ database }: Library, embedder: LanguageEmbedder): Promis
 export async function downloadEmbedder(library: Library, language: string): Promise<void> {
   await library.localAI.prepareEmbedder(language);
   const embedder = await getEmbedder(library, language);
-  // A running job that found the embedder missing ends first, or its end would delete the new one.
-  if (embedder?.isReady)
-    await library.modelMutex.runExclusive(() => enqueueItems(library, embedder));
+  if (!embedder?.isReady) return;
+  // A running job that found the embedder missing must end first, or it would delete the new job.
+  await library.modelMutex.runExclusive(() => enqueueItems(library, embedder));
 }
 
 /** Queues an embed job for each item with a chunk that lacks a vector of the current embedder. */
