@@ -1,6 +1,8 @@
 import { HouseAdService } from '@/platform/house-ad-service';
 import type { RewardedAdResult } from '@/services/ad-service';
 
+import { delay } from './delay';
+
 export const AD_OUTCOMES = ['reward', 'close early', 'fail to load', 'show house ad'] as const;
 
 export const FAKE_AD_DURATION_MS = 1_000;
@@ -16,7 +18,7 @@ export class FakeAdService extends HouseAdService {
 
   override async showRewarded(): Promise<RewardedAdResult> {
     if (this.outcome === 'show house ad') return super.showRewarded();
-    await new Promise((resolve) => setTimeout(resolve, FAKE_AD_DURATION_MS));
+    await delay(FAKE_AD_DURATION_MS);
     return { rewarded: this.outcome === 'reward' };
   }
 

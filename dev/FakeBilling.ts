@@ -10,6 +10,8 @@ import type {
 import { CodedError } from '@/services/coded-error';
 import type { KeyValueStore } from '@/services/key-value-store';
 
+import { delay } from './delay';
+
 export const BILLING_OUTCOMES = ['succeed', 'cancel', 'time out', 'refuse', 'pending'] as const;
 
 export const FAKE_BILLING_TIMEOUT_MS = 10_000;
@@ -96,7 +98,7 @@ export class FakeBilling implements BillingService {
 
   private async connectToStore(): Promise<void> {
     if (this.outcome !== 'time out') return;
-    await new Promise((resolve) => setTimeout(resolve, FAKE_BILLING_TIMEOUT_MS));
+    await delay(FAKE_BILLING_TIMEOUT_MS);
     throw new CodedError<BillingErrorCode>('storeUnreachable', 'outcome is "time out"');
   }
 

@@ -1,12 +1,12 @@
 import type { AppRuntime } from '@/store/create-store';
 
-import { createQuotaControls } from './store/create-quota-controls';
 import type { DevChoice, DevControl } from './dev-control';
 import type { ControlGroup, DevEnvironment } from './dev-environment';
 import { createLibraryControls } from './samples/create-library-controls';
 import type { SampleItem } from './samples/sample-item';
 import { writeSampleItems } from './samples/write-sample-items';
 import { CHOICES_KEY } from './storage-keys';
+import { createQuotaControls } from './store/create-quota-controls';
 
 declare global {
   interface Window {

@@ -3,8 +3,6 @@ import type { KeyValueStore } from '@/services/key-value-store';
 
 /** What each feature's stand-ins are built on. */
 export interface FeatureContext {
-  /** The `?device=` parameter. Each device has its own storage. */
-  deviceName: string;
   fileStore: FileStore;
   keyValueStore: KeyValueStore;
 }

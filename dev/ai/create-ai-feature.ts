@@ -1,9 +1,9 @@
 import type { Embedder } from '@/services/embedder';
-import type { FileStore } from '@/services/file-store';
 import type { LanguageModel } from '@/services/language-model';
 import type { TextRecognizer } from '@/services/text-recognizer';
 
 import { createChoice, type DevChoice, type DevFeature } from '../dev-control';
+import type { FeatureContext } from '../feature-context';
 import { BrowserEmbedder, EMBEDDER_STATES } from './browser-embedder';
 import { BrowserTextRecognizer, RECOGNIZER_BEHAVIOURS } from './browser-text-recognizer';
 import {
@@ -15,14 +15,14 @@ import {
 
 /** The app checks its engines on returning to the foreground, which `onEngineChange` simulates. */
 export function createAIFeature(
-  fileStore: FileStore,
+  { fileStore }: FeatureContext,
   onEngineChange: () => void,
 ): DevFeature<LanguageModel & Embedder & TextRecognizer> {
   const model = new ExtractiveLanguageModel();
   const embedder = new BrowserEmbedder();
   const recognizer = new BrowserTextRecognizer(fileStore);
 
-  function addChangeReport(choice: DevChoice): DevChoice {
+  function addChangeNotification(choice: DevChoice): DevChoice {
     return {
       ...choice,
       setValue(value) {
@@ -46,10 +46,12 @@ export function createAIFeature(
       recognise: recognizer.recognise,
     },
     controls: [
-      addChangeReport(createChoice('AI availability', model, 'availability', AVAILABILITY_STATES)),
+      addChangeNotification(
+        createChoice('AI availability', model, 'availability', AVAILABILITY_STATES),
+      ),
       createChoice('Model download', model, 'downloadOutcome', DOWNLOAD_OUTCOMES),
-      addChangeReport(createChoice('Generator', model, 'behaviour', GENERATOR_BEHAVIOURS)),
-      addChangeReport(createChoice('Embedder', embedder, 'state', EMBEDDER_STATES)),
+      addChangeNotification(createChoice('Generator', model, 'behaviour', GENERATOR_BEHAVIOURS)),
+      addChangeNotification(createChoice('Embedder', embedder, 'state', EMBEDDER_STATES)),
       createChoice('Text recognition', recognizer, 'behaviour', RECOGNIZER_BEHAVIOURS),
     ],
   };

@@ -34,9 +34,10 @@ function scoreSentences(passages: AnswerPrompt['passages'], stems: string[]): Ca
       .filter((sentence) => !hasCompleteSentence || sentence !== title)
       .map((sentence) => {
         const sentenceStems = collectStems(sentence);
-        const matchWeight = stems
-          .map((stem) => (sentenceStems.has(stem) ? 1 : +titleStems.has(stem) * TITLE_MATCH_WEIGHT))
-          .reduce((sum, weight) => sum + weight, 0);
+        const missingStems = stems.filter((stem) => !sentenceStems.has(stem));
+        const titleMatchCount = missingStems.filter((stem) => titleStems.has(stem)).length;
+        const sentenceMatchCount = stems.length - missingStems.length;
+        const matchWeight = sentenceMatchCount + titleMatchCount * TITLE_MATCH_WEIGHT;
         return { sentence, passageNumber: number, score: matchWeight / stems.length };
       });
   });

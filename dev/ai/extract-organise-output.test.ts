@@ -28,6 +28,12 @@ describe('extractOrganiseOutput', () => {
     expect(organiseDocument(CARTON_QUOTE, { frequentTags: ['cartons'] }).tags[0]).toBe('cartons');
   });
 
+  it('makes no tag of a filler word', () => {
+    const { tags } = organiseDocument('Memo\n\nUm, yeah, uh, um, yeah, uh, order toner.');
+
+    expect(tags).toEqual(['memo', 'order', 'toner']);
+  });
+
   it('fills every field for a document with no content word', () => {
     expect(organiseDocument('To do')).toEqual({
       summary: 'To do.',

@@ -5,6 +5,8 @@ const STOP_WORDS = new Set([
   ...stopwords,
   ...`also ask asked can get just know like long main many may much must need needs next note noted notes
     one per please points said save saved say says still tell two will within`.split(/\s+/),
+  // The filler words of transcripts.
+  ...'ah hmm mm oh okay uh um yeah'.split(' '),
 ]);
 
 const sentenceSegmenter = new Intl.Segmenter('en', { granularity: 'sentence' });

@@ -4,6 +4,8 @@ import { delay } from '../delay';
 /** Long enough for the app to finish what it does on entering the background. */
 const BACKGROUND_WORK_MS = 300;
 
+const getRealTime = Date.now;
+
 /** A hidden tab counts as an app in the background. */
 export class BrowserLifecycle extends FakeAppLifecycle {
   constructor() {
@@ -15,7 +17,6 @@ export class BrowserLifecycle extends FakeAppLifecycle {
 
   /** Enters the background with the clock set back by `durationMs`, and returns at the real time. */
   async simulateBackground(durationMs: number): Promise<void> {
-    const getRealTime = Date.now;
     Date.now = () => getRealTime() - durationMs;
     this.emitState('inactive');
     this.emitState('background');

@@ -21,8 +21,8 @@ export async function createBrowserEnvironment(deviceName: string): Promise<DevE
   const fileStore = await BrowserFileStore.open(storage.fileDirectory, faults);
   const appLifecycle = new BrowserLifecycle();
 
-  const context = { deviceName, fileStore, keyValueStore };
-  const ai = createAIFeature(fileStore, () => appLifecycle.emitState('active'));
+  const context = { fileStore, keyValueStore };
+  const ai = createAIFeature(context, () => appLifecycle.emitState('active'));
   const scan = createScanFeature(context);
   const recording = createRecordingFeature(context);
   const lock = createLockFeature();

@@ -31,6 +31,7 @@ export function DesktopFrame(): ReactElement {
     <View style={styles.desktop}>
       <View style={styles.phone}>
         <iframe ref={frameRef} title="Sheaf" src={getAppUrl()} style={frameStyle} />
+        <View style={styles.bezel} />
       </View>
       <View style={styles.panel}>{session && <DevPanel session={session} />}</View>
     </View>
@@ -49,13 +50,14 @@ const styles = StyleSheet.create({
     padding: 20,
     backgroundColor: PANEL_COLORS.desktop,
   },
-  phone: {
-    width: 390,
-    height: '100%',
-    maxHeight: 844,
+  phone: { width: 390, height: '100%', maxHeight: 844 },
+  // Covers the frame's corners, because Chromium without a GPU clips them only in part.
+  bezel: {
+    position: 'absolute',
+    inset: 0,
     borderRadius: 36,
-    overflow: 'hidden',
-    boxShadow: `0 0 0 8px ${PANEL_COLORS.background}`,
+    boxShadow: `0 0 0 8px ${PANEL_COLORS.background}, 0 0 0 16px ${PANEL_COLORS.desktop}`,
+    pointerEvents: 'none',
   },
   panel: {
     flexShrink: 1,

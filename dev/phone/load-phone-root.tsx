@@ -4,9 +4,9 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { App } from '@/app';
 import { createDeviceServices } from '@/platform/create-device-services';
 
-import { createStoreFeature } from '../store/create-store-feature';
 import { DevSession } from '../dev-session';
 import { DevPanelOverlay } from '../panel/dev-panel-overlay';
+import { createStoreFeature } from '../store/create-store-feature';
 
 interface PhoneRootProps {
   session: DevSession;

@@ -10,6 +10,7 @@ import type {
   SpeechSupport,
 } from '@/services/speech-recognizer';
 
+import { delay } from '../delay';
 import { createSampleClip } from './synthetic-speech';
 
 const LIVE_WORD_INTERVAL_MS = 300;
@@ -30,19 +31,16 @@ function createResults(sentences: readonly string[]): SpeechResult[] {
 export class FakeSpeechEngine {
   languageStatus: SpeechSupport['status'] = 'installed';
   behaviour: 'works' | 'fails' = 'works';
-  /** `nearLimit` makes the next capture return at once with 29:20 of audio. */
+  /** `nearLimit` makes every other capture return at once with 29:20 of audio. */
   startPosition: 'start' | 'nearLimit' = 'start';
-  script: readonly string[];
-  private readonly fileStore: FileStore;
-  private readonly microphone: Microphone;
   private sentenceIndex = 0;
   private hasSkippedToLimit = false;
 
-  constructor(fileStore: FileStore, microphone: Microphone, script: readonly string[]) {
-    this.fileStore = fileStore;
-    this.microphone = microphone;
-    this.script = script;
-  }
+  constructor(
+    private readonly fileStore: FileStore,
+    private readonly microphone: Microphone,
+    public script: readonly string[],
+  ) {}
 
   createRecognizer(): SpeechRecognizer {
     return {
@@ -91,7 +89,7 @@ export class FakeSpeechEngine {
   private async transcribeFile({ signal, onResult }: RecognitionRequest): Promise<void> {
     if (!this.canRecognise) throw new CodedError('transcriptionFailed', 'The fake engine failed');
     for (const result of createResults(this.script)) {
-      await new Promise((resolve) => setTimeout(resolve, FILE_WORD_INTERVAL_MS));
+      await delay(FILE_WORD_INTERVAL_MS);
       if (signal.aborted) return;
       onResult(result);
     }

@@ -21,7 +21,7 @@ export function createStoreFeature(
       { label: 'Subscribe on another device', run: () => billing.storeSubscription() },
       { label: 'End subscription', run: () => billing.endSubscription() },
       createChoice('Rewarded ad', ads, 'outcome', AD_OUTCOMES),
-      createChoice('Banner ad', ads, 'banner', ['on', 'off']),
+      createChoice('Banner ad, from the next launch', ads, 'banner', ['on', 'off']),
     ],
   };
 }
