@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/atoms/app-text';
+import { FadeIn } from '@/components/atoms/fade-in';
 import { IconButton } from '@/components/atoms/icon-button';
 import { Notice } from '@/components/molecules/notice';
 import { ScreenHeader } from '@/components/molecules/screen-header';
@@ -26,6 +27,7 @@ import { useItemActions } from './use-item-actions';
 
 /** How much of the text before a highlight stays in view. */
 const HIGHLIGHT_TOP_MARGIN = 160;
+const SCROLL_EVENT_INTERVAL_MS = 16;
 
 interface ItemViewProps {
   item: ItemDetail;
@@ -42,6 +44,8 @@ export function ItemView({ item, passage }: ItemViewProps): ReactElement {
   const hasScrolled = useRef(false);
   const [textY, setTextY] = useState<number | null>(null);
   const [highlightY, setHighlightY] = useState<number | null>(null);
+  const [headingHeight, setHeadingHeight] = useState(Infinity);
+  const [isHeadingHidden, setIsHeadingHidden] = useState(false);
 
   useEffect(() => {
     if (textY === null || highlightY === null || hasScrolled.current) return;
@@ -59,13 +63,32 @@ export function ItemView({ item, passage }: ItemViewProps): ReactElement {
 
   return (
     <>
-      <ScreenHeader onBack={navigation.goBack}>
+      <ScreenHeader
+        onBack={navigation.goBack}
+        title={
+          isHeadingHidden && (
+            <FadeIn>
+              <AppText variant="rowTitle" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+                {item.title}
+              </AppText>
+            </FadeIn>
+          )
+        }
+      >
         <IconButton icon="edit" label={t('item.edit')} onPress={editItem} />
         <ShareItemButton item={item} />
         <IconButton icon="more" label={t('item.more')} onPress={showMenu} />
       </ScreenHeader>
-      <ScrollView ref={scrollView} contentContainerStyle={[styles.content, { paddingBottom }]}>
-        <View style={styles.heading}>
+      <ScrollView
+        ref={scrollView}
+        scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
+        onScroll={(event) => setIsHeadingHidden(event.nativeEvent.contentOffset.y > headingHeight)}
+        contentContainerStyle={[styles.content, { paddingBottom }]}
+      >
+        <View
+          style={styles.heading}
+          onLayout={(event) => setHeadingHeight(event.nativeEvent.layout.height)}
+        >
           <AppText variant="overline" color={source}>
             {joinCaptions(
               t(`sources.${source}`),
