@@ -36,9 +36,8 @@ export const scenes: Scene[] = [
       await takeShot('menu');
       await press('Delete');
       await takeShot('delete');
-      await press('Delete item');
-      await waitForText('Item deleted');
-      await takeShot('toast');
+      await press('Cancel');
+      await press('Back');
       await press(/^Expense policy, revised/);
       await page.getByLabel('Open page 2').scrollIntoViewIfNeeded();
       await takeShot('scan');
@@ -54,6 +53,12 @@ export const scenes: Scene[] = [
       await takeShot('editor');
       await page.getByText('Draft kept automatically').scrollIntoViewIfNeeded();
       await takeShot('editor-end');
+      await press('Close');
+      await press('More actions');
+      await press('Delete');
+      await press('Delete item');
+      await waitForText('Item deleted');
+      await takeShot('toast');
     },
   },
   {

@@ -41,7 +41,16 @@ export const scenes: Scene[] = [
     name: 'ask',
     isMain: true,
     hasSampleLibrary: true,
-    async run({ press, fill, takeShot, waitForText, waitForIdleQueue, setChoice, runAction }) {
+    async run({
+      page,
+      press,
+      fill,
+      takeShot,
+      waitForText,
+      waitForIdleQueue,
+      setChoice,
+      runAction,
+    }) {
       async function askQuestion(question: string) {
         await fill('Ask a question', question);
         await press('Send question');
@@ -79,6 +88,7 @@ export const scenes: Scene[] = [
       await press('Delete');
       await press('Delete item');
       await waitForText('This item was deleted.');
+      await page.getByText('Item deleted').waitFor({ state: 'detached' });
       await takeShot('deleted-source');
       await fill('Ask a question', 'When is the draft due? '.repeat(100));
       await takeShot('too-long');

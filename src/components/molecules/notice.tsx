@@ -36,12 +36,12 @@ export function Notice({
   children,
 }: NoticeProps): ReactElement {
   const { t } = useTranslation();
-  const isLargeText = useIsLargeText();
+  const hasIcon = !useIsLargeText() || tone !== 'neutral';
   useAnnouncement(tone === 'neutral' ? null : message);
 
   return (
     <Card background="surfaceRecessed" style={styles.notice}>
-      {!isLargeText && <Icon name={icon ?? TONES[tone].icon} size={20} color={TONES[tone].color} />}
+      {hasIcon && <Icon name={icon ?? TONES[tone].icon} size={20} color={TONES[tone].color} />}
       <View style={styles.content}>
         {title && <AppText variant="label">{title}</AppText>}
         <AppText variant="secondary" color={title ? 'textSecondary' : 'textPrimary'}>

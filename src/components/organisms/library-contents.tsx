@@ -25,7 +25,7 @@ export function LibraryContents({ contents, footnote }: LibraryContentsProps): R
   const { fontScale } = useWindowDimensions();
 
   function renderCount(count: number): ReactElement {
-    return <AppText variant="mono">{t('transfer.count', { count })}</AppText>;
+    return <AppText variant="mono">{t('common.count', { count })}</AppText>;
   }
 
   return (
@@ -43,7 +43,7 @@ export function LibraryContents({ contents, footnote }: LibraryContentsProps): R
             >
               <Icon name={source} color={source} />
               <AppText variant="title" style={styles.count}>
-                {t('transfer.count', { count })}
+                {t('common.count', { count })}
               </AppText>
               <AppText variant="secondary" color={source}>
                 {t(`transfer.contents.${source}`, { count })}

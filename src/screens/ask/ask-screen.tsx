@@ -2,7 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { IconButton } from '@/components/atoms/icon-button';
@@ -27,6 +27,9 @@ import { Composer } from './composer';
 import { Thread } from './thread';
 import { useQuestionInput } from './use-question-input';
 
+/** The width of the header's title, at large text, and of its button. */
+const RESERVED_HEADER_WIDTH = 170;
+
 export function AskScreen({
   route,
   navigation,
@@ -35,6 +38,7 @@ export function AskScreen({
   const dispatch = useAppDispatch();
   const runAction = useAction();
   const confirm = useConfirm();
+  const maxBadgeWidth = useWindowDimensions().width - RESERVED_HEADER_WIDTH;
   const isAIAvailable = useAppSelector((state) => state.settings.aiAvailable);
   const openQuestion = useAppSelector(selectOpenQuestion);
   const { data, isError, refetch, hasNextPage, fetchNextPage } =
@@ -77,7 +81,9 @@ export function AskScreen({
   return (
     <Screen>
       <ScreenHeader title={t('tabs.Ask')}>
-        <View style={styles.badge}>{isAIAvailable && <QuotaBadge />}</View>
+        <View style={[styles.badge, { maxWidth: maxBadgeWidth }]}>
+          {isAIAvailable && <QuotaBadge />}
+        </View>
         {messages.length > 0 && (
           <IconButton
             icon="delete"
@@ -118,7 +124,7 @@ export function AskScreen({
 }
 
 const styles = StyleSheet.create({
-  badge: { maxWidth: '52%', paddingRight: 10 },
+  badge: { paddingRight: 10 },
   body: { flex: 1 },
   intro: { flexGrow: 1, paddingHorizontal: GUTTER, paddingBottom: SPACING.md },
 });

@@ -26,7 +26,7 @@ export function CitationRow({ citation, number }: CitationRowProps): ReactElemen
   if (citation.isDeleted) {
     return (
       <View style={rowStyle}>
-        <IconTile icon="delete" size={36} />
+        {!isLargeText && <IconTile icon="delete" size={36} />}
         <AppText variant="secondary" style={styles.text}>
           {t('ask.deletedSource')}
         </AppText>
@@ -42,7 +42,7 @@ export function CitationRow({ citation, number }: CitationRowProps): ReactElemen
       onPress={() => navigation.navigate('Item', { itemId, passage: passage ?? undefined })}
       style={rowStyle}
     >
-      <IconTile icon={source} source={source} size={36} />
+      {!isLargeText && <IconTile icon={source} source={source} size={36} />}
       <View style={styles.text}>
         <AppText variant="label" numberOfLines={isLargeText ? 3 : 1}>
           {title}

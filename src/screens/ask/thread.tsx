@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   AccessibilityInfo,
@@ -41,12 +41,14 @@ export function Thread({
   const list = useRef<FlatList<ThreadMessage>>(null);
   const listHeight = useRef(Infinity);
   const [newest] = messages;
-  const announcedId = useRef(newest?.id);
+  const [initialId] = useState(newest?.id);
+  const announcedId = useRef(initialId);
+  const isAnswering = openQuestion?.errorCode === null;
   const hasStatus = openQuestion !== null || !isAIAvailable;
 
   useEffect(() => {
     if (hasStatus) list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [hasStatus]);
+  }, [hasStatus, isAnswering]);
 
   useEffect(() => {
     if (!newest || newest.id === announcedId.current) return;
@@ -69,8 +71,9 @@ export function Thread({
       return <QuestionBubble text={message.text} scopeTitle={message.scopeTitle} />;
     }
     const question = messages[index + 1]?.text ?? '';
+    const isNewAnswer = index === 0 && message.id !== initialId;
     return (
-      <View onLayout={index === 0 ? scrollToAnswerStart : undefined}>
+      <View onLayout={isNewAnswer ? scrollToAnswerStart : undefined}>
         <AnswerCard
           message={message}
           onSearch={() =>

@@ -1,7 +1,7 @@
 import { Picker } from '@react-native-picker/picker';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/atoms/button';
 import { SheetHeader } from '@/components/molecules/sheet-header';
@@ -33,7 +33,9 @@ export function CategoryPicker({
   const [selectedIndex, setSelectedIndex] = useState(initialIndex);
   const [isCreating, setIsCreating] = useState(false);
   const isInBackground = useAppSelector(selectLifecycleState) === 'background';
-  const textStyle = { color: colors.textPrimary, fontFamily: FONTS.medium, fontSize: 17 };
+  // The iOS wheel does not follow the phone's text size by itself.
+  const fontSize = 17 * Math.min(useWindowDimensions().fontScale, 1.5);
+  const textStyle = { color: colors.textPrimary, fontFamily: FONTS.medium, fontSize };
 
   if (isCreating) {
     return (

@@ -81,7 +81,6 @@ export function EditorForm({ draft }: { draft: Draft }): ReactElement {
 
   async function saveItem(): Promise<void> {
     setHasTriedToSave(true);
-    Keyboard.dismiss();
     const invalidField = VALIDATED_FIELDS.find((name) => errors[name]);
     if (invalidField) {
       const message = getFieldError(invalidField);
@@ -91,6 +90,7 @@ export function EditorForm({ draft }: { draft: Draft }): ReactElement {
     }
     if (isSaved) return;
 
+    Keyboard.dismiss();
     const { data: itemId } = await saveDraft({
       draftId,
       fields,

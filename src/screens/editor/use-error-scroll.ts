@@ -1,6 +1,9 @@
 import { useRef, type RefObject } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
-import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import {
+  KeyboardController,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 
 import type { DraftErrors } from '@/lib/drafts/draft';
 
@@ -28,7 +31,10 @@ export function useErrorScroll(): ErrorScroll {
     },
     scrollToError(name) {
       const y = Math.max(bottomOffsets.current[name] - VISIBLE_FIELD_HEIGHT, 0);
-      scrollView.current?.scrollTo({ y, animated: false });
+      // While the keyboard closes, the scroll view sets its own offset.
+      void KeyboardController.dismiss().then(() =>
+        scrollView.current?.scrollTo({ y, animated: false }),
+      );
     },
   };
 }

@@ -43,14 +43,14 @@ export function LabelRow({
         onPress={() => onOpen()}
         style={styles.content}
       >
-        <View style={styles.line}>
+        <View style={[styles.line, (onShowMenu || !isLargeText) && styles.menuClearance]}>
           <View style={[styles.title, isLargeText && styles.wrappingTitle]}>
             <AppText variant="rowTitle" numberOfLines={isLargeText ? 3 : 1} style={styles.name}>
               {name}
             </AppText>
             {isCreatedByAI && <AIMarker />}
           </View>
-          <AppText variant="mono">{itemCount}</AppText>
+          <AppText variant="mono">{t('common.count', { count: itemCount })}</AppText>
         </View>
         <View style={styles.bar}>
           {usedSources.map((source) => (
@@ -87,8 +87,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
-    paddingRight: 34,
   },
+  menuClearance: { paddingRight: 34 },
   title: { flex: 1, flexDirection: 'row', alignItems: 'center', columnGap: SPACING.sm },
   wrappingTitle: { flexWrap: 'wrap' },
   name: { flexShrink: 1 },
