@@ -30,3 +30,18 @@ test('a switch in the desktop panel holds after a relaunch, until the reset', as
   await page.getByRole('button', { name: 'Reset this device' }).click();
   await expect(app.getByRole('button', { name: 'Continue' })).toBeVisible();
 });
+
+test('overlapping background simulations leave the clock at the real time', async ({ page }) => {
+  await launchApp(page);
+
+  const clockOffsetMs = await page.evaluate(async () => {
+    const session = window.devSession!;
+    await Promise.all([
+      session.runAction('Background for 61 s'),
+      session.runAction('Background for 61 s'),
+    ]);
+    return new Date().getTime() - Date.now();
+  });
+
+  expect(clockOffsetMs).toBeLessThan(1_000);
+});

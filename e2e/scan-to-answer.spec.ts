@@ -1,20 +1,13 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { CAMERA_PAGE } from './fixtures/camera-page';
 import { launchApp } from './support/app-page';
 import { test } from './support/app-test';
+import { getButton, getPageImageWidth, getVisibleText } from './support/locators';
 
 const TITLE = CAMERA_PAGE.heading;
 const QUESTION = 'When does the garage gate close?';
 const ANSWER = 'The garage gate closes at 21:00 on weekdays.';
-
-function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
-
-function getVisibleText(page: Page, text: string | RegExp): Locator {
-  return page.getByText(text, { exact: true }).filter({ visible: true });
-}
 
 async function expectOrganisedItem(page: Page): Promise<void> {
   await expect(page.getByRole('heading', { name: TITLE })).toBeVisible();
@@ -71,9 +64,6 @@ test('a scanned page is organised, found, cited and kept after a reload', async 
     await page.getByRole('tab', { name: 'Ask' }).click();
     await citation.click();
     await expectOrganisedItem(page);
-    const pageImage = getButton(page, 'Open page 1').locator('img');
-    await expect
-      .poll(() => pageImage.evaluate((image: HTMLImageElement) => image.naturalWidth))
-      .toBeGreaterThan(0);
+    await expect.poll(() => getPageImageWidth(page, 1)).toBeGreaterThan(0);
   });
 });

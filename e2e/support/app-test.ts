@@ -6,9 +6,14 @@ import { describeLeak, isLocalUrl, type OutgoingMessage } from './network-leaks'
 /** Words of the camera page that occur in no file name. */
 const CONTENT_WORDS = ['visitor', 'parking', 'garage', 'permit'];
 
-/** A test on an onboarded device. It fails on a network leak or a console problem. */
+const STORED_VALUES = { settings: { onboarded: true } };
+
+/** A test whose default device and device `b` are onboarded. A leak or a console problem fails it. */
 export const test = baseTest.extend({
-  storageState: createStorageState(createDeviceEntries({ settings: { onboarded: true } })),
+  storageState: createStorageState([
+    ...createDeviceEntries(STORED_VALUES),
+    ...createDeviceEntries(STORED_VALUES, 'b'),
+  ]),
   async context({ context }, runTest) {
     const problems = collectConsoleProblems(context);
     function checkMessage(message: OutgoingMessage): void {

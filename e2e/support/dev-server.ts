@@ -24,8 +24,8 @@ export async function startDevServer(): Promise<() => void> {
     detached: true,
   });
   function stopServer(): void {
-    if (server.pid && server.exitCode === null && server.signalCode === null)
-      process.kill(-server.pid);
+    const isRunning = server.exitCode === null && server.signalCode === null;
+    if (server.pid && isRunning) process.kill(-server.pid);
   }
   process.once('exit', stopServer);
 
