@@ -27,16 +27,18 @@ export function TextField({
   ...props
 }: TextFieldProps): ReactElement {
   const { colors } = useTheme();
+  // The error of a tall field can be out of view.
+  const labelColor = error ? 'danger' : 'textSecondary';
 
   return (
     <View>
       <View style={styles.labels}>
-        <AppText aria-hidden variant="overline">
+        <AppText aria-hidden variant="overline" color={labelColor}>
           {props.label}
         </AppText>
         {marker}
         {hint && (
-          <AppText variant="mono" style={styles.hint}>
+          <AppText variant="mono" color={labelColor} style={styles.hint}>
             {hint}
           </AppText>
         )}
