@@ -83,8 +83,10 @@ export const scenes: Scene[] = [
   },
   {
     name: 'work-profile',
+    isMain: true,
     async run(device) {
       await openSettingsPage(device, 'Work profile');
+      await device.takeShot('empty');
       await device.fill('Organisation', 'Regional distribution centre');
       await device.fill('Department', 'Purchasing');
       await device.fill('Role', 'Team lead');
@@ -94,6 +96,24 @@ export const scenes: Scene[] = [
       await device.takeShot('too-long');
       await device.press('Back');
       await device.takeShot('discard');
+      await device.press('Keep editing');
+      await device.fill('Duties', '仕入先との契約、入札、出張予算の管理。');
+      await device.fill('Department', '東日本物流センター購買管理部'.repeat(6));
+      await device.press('Save');
+      await device.takeShot('saved-japanese');
+    },
+  },
+  {
+    name: 'settings-load-error',
+    async run(device) {
+      await device.runSql('DROP TABLE work_profile');
+      await openSettingsPage(device, 'Work profile');
+      await device.waitForText("This didn't load");
+      await device.takeShot('work-profile');
+      await device.press('Back');
+      await device.press(/^Export everything/);
+      await device.waitForText("This didn't load");
+      await device.takeShot('export');
     },
   },
   {
@@ -132,7 +152,7 @@ export const scenes: Scene[] = [
     async run(device) {
       await openSettingsPage(device, 'Delete all data');
       await device.takeShot();
-      await device.fill('Type DELETE to confirm', 'DELETE');
+      await device.fill('Type “DELETE” to confirm', 'DELETE');
       await device.takeShot('confirmed');
       await device.press('Delete everything');
       await device.waitForText('What you save stays on this phone');

@@ -44,6 +44,11 @@ export const scenes: Scene[] = [
       await press('Set up sync');
       await takeShot('code');
       await press('I have saved this code');
+      await setChoice('Cloud', 'unavailable');
+      await press('Upload and turn on sync');
+      await waitForText("isn't responding");
+      await takeShot('create-failed');
+      await setChoice('Cloud', 'online');
       await press('Upload and turn on sync');
       await waitForText('Up to date');
       await takeShot('up-to-date');
@@ -80,6 +85,9 @@ export const scenes: Scene[] = [
       await fill('Recovery code', [...recoveryCode].reverse().join(''));
       await press('Join and sync');
       await takeShot('mistyped');
+      await press('Back');
+      await takeShot('confirm-leave');
+      await press('Keep typing');
       await press('I lost the code');
       await takeShot('erase');
       await press('Cancel');
@@ -101,18 +109,32 @@ export const scenes: Scene[] = [
       await turnSyncOn(device);
       await dispatch({
         type: 'sync/syncCompleted',
-        payload: { waitingCount: 3, hasMissingMedia: true, damagedCount: 0, newerCount: 0 },
+        payload: {
+          waitingCount: 3,
+          hasMissingMedia: true,
+          damagedCount: 0,
+          newerCount: 0,
+          isUploading: false,
+        },
       });
       await takeShot('waiting');
+      await setChoice('Cloud', 'uploading');
+      await captureSyncOutcome(device, 'queued', 'uploads them when it can');
       await setChoice('Cloud', 'offline');
       await captureSyncOutcome(device, 'offline', 'Waiting for a connection');
       await setChoice('Cloud', 'full');
       await addItems([{ title: 'Parking permit', body: 'Renew the permit by Friday.' }]);
-      await captureSyncOutcome(device, 'full', 'storage is full');
+      await captureSyncOutcome(device, 'full', "Couldn't sync");
       await setChoice('Cloud', 'online');
       await runAction('Add a damaged object');
       await runAction('Add a newer object');
       await captureSyncOutcome(device, 'damaged-and-newer', 'Update Sheaf');
+
+      await setChoice('Cloud account', 'none');
+      await captureSyncOutcome(device, 'no-account', 'Sync has turned off');
+      await setChoice('Cloud account', 'first');
+      await press('Turn on sync');
+      await device.waitForText('Partly synced');
 
       await runAction('Empty the cloud');
       await captureSyncOutcome(device, 'emptied', 'Sync has turned off');
@@ -134,7 +156,7 @@ export const scenes: Scene[] = [
       await turnSyncOn(device);
       await press('Back');
       await press('Delete all data');
-      await fill('Type DELETE to confirm', 'DELETE');
+      await fill('Type “DELETE” to confirm', 'DELETE');
       await press('Delete everything');
       await takeShot('choice');
       await setChoice('Cloud', 'offline');
@@ -142,6 +164,16 @@ export const scenes: Scene[] = [
       await takeShot('offline');
       await press('Keep the cloud copy');
       await takeShot('code');
+      await press('Cancel');
+      await press('Back');
+      await press('Cloud sync');
+      await press(/^Cloud sync./);
+      await takeShot('off');
+      await press('Back');
+      await press('Delete all data');
+      await fill('Type “DELETE” to confirm', 'DELETE');
+      await press('Delete everything');
+      await takeShot('choice-while-off');
     },
   },
 ];

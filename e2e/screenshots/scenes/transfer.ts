@@ -168,6 +168,12 @@ export const scenes: Scene[] = [
       await device.takeShot('complete');
       await device.press('Back');
       await device.press(/^Restore from export/);
+      await chooseFile(device, FIXTURE, 'Sheaf.zip');
+      await device.press('Restore');
+      await device.waitForText("You're up to date");
+      await device.takeShot('up-to-date');
+      await device.press('Back');
+      await device.press(/^Restore from export/);
       await chooseFile(
         device,
         editZipJson(part, 'data/items/00001.json', createEditedRecord()),
