@@ -43,37 +43,42 @@ export function RootNavigator(): ReactElement {
       documentTitle={{ enabled: false }}
     >
       <OverlayProvider>
-        {/* Swipe back starts at the edge, because it would otherwise take a seek or a pan on iOS 26. */}
-        <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
-          {isOnboarded ? (
-            <>
-              <Stack.Screen name="Tabs" component={TabNavigator} options={{ animation: 'fade' }} />
-              <Stack.Group screenOptions={{ animation: captureAnimation }}>
-                <Stack.Screen name="Scan" component={ScanScreen} />
-                <Stack.Screen name="Record" component={RecordScreen} />
-              </Stack.Group>
-              <Stack.Screen name="Editor" component={EditorScreen} />
-              <Stack.Screen name="Item" component={ItemScreen} />
-              <Stack.Screen
-                name="PageViewer"
-                component={PageViewerScreen}
-                options={{ animation: 'fade' }}
-              />
-              <Stack.Screen name="Settings" component={SettingsScreen} />
-              <Stack.Screen name="WorkProfile" component={WorkProfileScreen} />
-              <Stack.Screen name="Subscription" component={SubscriptionScreen} />
-              <Stack.Screen name="AIStatus" component={AIStatusScreen} />
-              <Stack.Screen name="Legal" component={LegalScreen} />
-              <Stack.Screen name="DeleteData" component={DeleteDataScreen} />
-              <Stack.Screen name="Sync" component={SyncScreen} />
-              <Stack.Screen name="Export" component={ExportScreen} />
-              <Stack.Screen name="Restore" component={RestoreScreen} />
-            </>
-          ) : (
-            <Stack.Screen name="Onboarding" component={OnboardingScreen} />
-          )}
-        </Stack.Navigator>
-        {isOnboarded && <IncomingShareReceiver />}
+        <IncomingShareReceiver>
+          {/* Swipe back starts at the edge, because it would otherwise take a seek or a pan on iOS 26. */}
+          <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
+            {isOnboarded ? (
+              <>
+                <Stack.Screen
+                  name="Tabs"
+                  component={TabNavigator}
+                  options={{ animation: 'fade' }}
+                />
+                <Stack.Group screenOptions={{ animation: captureAnimation }}>
+                  <Stack.Screen name="Scan" component={ScanScreen} />
+                  <Stack.Screen name="Record" component={RecordScreen} />
+                </Stack.Group>
+                <Stack.Screen name="Editor" component={EditorScreen} />
+                <Stack.Screen name="Item" component={ItemScreen} />
+                <Stack.Screen
+                  name="PageViewer"
+                  component={PageViewerScreen}
+                  options={{ animation: 'fade' }}
+                />
+                <Stack.Screen name="Settings" component={SettingsScreen} />
+                <Stack.Screen name="WorkProfile" component={WorkProfileScreen} />
+                <Stack.Screen name="Subscription" component={SubscriptionScreen} />
+                <Stack.Screen name="AIStatus" component={AIStatusScreen} />
+                <Stack.Screen name="Legal" component={LegalScreen} />
+                <Stack.Screen name="DeleteData" component={DeleteDataScreen} />
+                <Stack.Screen name="Sync" component={SyncScreen} />
+                <Stack.Screen name="Export" component={ExportScreen} />
+                <Stack.Screen name="Restore" component={RestoreScreen} />
+              </>
+            ) : (
+              <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+            )}
+          </Stack.Navigator>
+        </IncomingShareReceiver>
         <LimitSheetPresenter />
         <LockRemovalNotice />
       </OverlayProvider>

@@ -10,6 +10,7 @@ export interface IncomingShare {
 
 /** Holds the latest content that another app shared, across launches, until it is acknowledged. */
 export interface ShareInbox {
+  /** Returns null when the inbox is empty, or when this launch has already read its share. */
   readShare(): Promise<IncomingShare | null>;
   /** Reports a share that arrives while the app runs. Returns a function that removes `listener`. */
   subscribe(listener: () => void): () => void;

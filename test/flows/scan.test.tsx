@@ -221,6 +221,21 @@ it('opens a share that launched the app in the editor', async () => {
   expect(screen.getByLabelText('Text')).toHaveDisplayValue(FIXED_PAGE_TEXT);
 });
 
+it('stores each share that arrives while an earlier one is being read', async () => {
+  const { services, library } = await renderApp();
+  jest
+    .spyOn(services.localAI, 'recognise')
+    .mockImplementationOnce(() => new Promise((resolve) => setTimeout(resolve, 5_000, [])));
+
+  for (const label of ['agenda', 'board', 'chart']) {
+    services.shareInbox.deliverShare({ files: [createCachedPhoto(services.fileStore, label)] });
+    await advanceTime();
+  }
+  await advanceTime(5_000);
+
+  expect(await listDrafts(library.database)).toHaveLength(3);
+});
+
 it('saves a memo whose transcription fails, plays it and offers a retry', async () => {
   const { pressInOrder, services } = await renderApp();
   services.speechEngine.behaviour = 'fails';

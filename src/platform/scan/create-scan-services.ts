@@ -4,7 +4,7 @@ import { deviceCacheFiles } from './device-cache-files';
 import { deviceCamera } from './device-camera';
 import { deviceImageProcessor } from './device-image-processor';
 import { deviceImportPicker } from './device-import-picker';
-import { deviceShareInbox } from './device-share-inbox';
+import { DeviceShareInbox } from './device-share-inbox';
 
 export function createScanServices(): ScanServices {
   return {
@@ -12,6 +12,6 @@ export function createScanServices(): ScanServices {
     camera: deviceCamera,
     imageProcessor: deviceImageProcessor,
     importPicker: deviceImportPicker,
-    shareInbox: deviceShareInbox,
+    shareInbox: new DeviceShareInbox(),
   };
 }

@@ -4,7 +4,7 @@ import {
   getSharedPayloads,
 } from 'expo-sharing';
 
-import { deviceShareInbox } from './device-share-inbox';
+import { DeviceShareInbox } from './device-share-inbox';
 
 jest.mock('expo-sharing', () => ({
   clearSharedPayloads: jest.fn(),
@@ -27,18 +27,23 @@ const UNRESOLVED = { contentUri: null, contentMimeType: null, originalName: null
 const mockRawPayloads = jest.mocked(getSharedPayloads);
 const mockResolvedPayloads = getResolvedSharedPayloadsAsync as jest.Mock;
 
-beforeEach(() => jest.resetAllMocks());
+let inbox: DeviceShareInbox;
+
+beforeEach(() => {
+  jest.resetAllMocks();
+  inbox = new DeviceShareInbox();
+});
 
 it('returns null for an empty inbox', async () => {
   mockRawPayloads.mockReturnValue([]);
 
-  expect(await deviceShareInbox.readShare()).toBeNull();
+  expect(await inbox.readShare()).toBeNull();
 });
 
 it('returns a link as text and never resolves it', async () => {
   mockRawPayloads.mockReturnValue([LINK, IMAGE]);
 
-  expect(await deviceShareInbox.readShare()).toMatchObject({
+  expect(await inbox.readShare()).toMatchObject({
     texts: [LINK.value],
     files: [{ uri: IMAGE.value }],
   });
@@ -61,7 +66,7 @@ it("returns the resolved copy of a Markdown file, which Android types as 'text'"
     },
   ]);
 
-  expect(await deviceShareInbox.readShare()).toMatchObject({
+  expect(await inbox.readShare()).toMatchObject({
     texts: [],
     files: [{ uri: 'file:/cache/a.md', name: 'a.md', mimeType: 'text/markdown' }],
   });
@@ -72,12 +77,26 @@ it('treats text that looks like a file URI as text', async () => {
   mockRawPayloads.mockReturnValue([payload]);
   mockResolvedPayloads.mockResolvedValue([{ ...payload, ...UNRESOLVED }]);
 
-  expect(await deviceShareInbox.readShare()).toMatchObject({ texts: [payload.value], files: [] });
+  expect(await inbox.readShare()).toMatchObject({ texts: [payload.value], files: [] });
+});
+
+it('returns a share once, although it stays in the inbox', async () => {
+  mockRawPayloads.mockReturnValue([LINK]);
+  await inbox.readShare();
+
+  expect(await inbox.readShare()).toBeNull();
+});
+
+it('returns the same content when it is shared again after the acknowledgement', async () => {
+  mockRawPayloads.mockReturnValue([LINK]);
+  (await inbox.readShare())!.acknowledge();
+
+  expect(await inbox.readShare()).toMatchObject({ texts: [LINK.value] });
 });
 
 it('clears the inbox only on acknowledgement', async () => {
   mockRawPayloads.mockReturnValue([LINK]);
-  const share = await deviceShareInbox.readShare();
+  const share = await inbox.readShare();
   expect(clearSharedPayloads).not.toHaveBeenCalled();
 
   share!.acknowledge();
@@ -88,7 +107,7 @@ it('clears the inbox only on acknowledgement', async () => {
 it('clears the inbox when iOS returns the keys of a payload in another order', async () => {
   const { shareType, value, mimeType } = LINK;
   mockRawPayloads.mockReturnValue([{ shareType, value, mimeType }]);
-  const share = await deviceShareInbox.readShare();
+  const share = await inbox.readShare();
   mockRawPayloads.mockReturnValue([{ mimeType, value, shareType }]);
 
   share!.acknowledge();
@@ -98,7 +117,7 @@ it('clears the inbox when iOS returns the keys of a payload in another order', a
 
 it('keeps a newer share when an older one is acknowledged', async () => {
   mockRawPayloads.mockReturnValue([LINK]);
-  const share = await deviceShareInbox.readShare();
+  const share = await inbox.readShare();
   mockRawPayloads.mockReturnValue([IMAGE]);
 
   share!.acknowledge();
@@ -110,6 +129,6 @@ it('clears a share that cannot be resolved', async () => {
   mockRawPayloads.mockReturnValue([IMAGE]);
   mockResolvedPayloads.mockRejectedValue(new Error('Permission denial'));
 
-  await expect(deviceShareInbox.readShare()).rejects.toThrow('Permission denial');
+  await expect(inbox.readShare()).rejects.toThrow('Permission denial');
   expect(clearSharedPayloads).toHaveBeenCalledTimes(1);
 });

@@ -42,14 +42,16 @@ async function readResolvedContent(): Promise<ShareContent> {
   return { texts, files };
 }
 
-export const deviceShareInbox: ShareInbox = {
-  async readShare() {
-    const payloads = getSharedPayloads();
-    if (payloads.length === 0) return null;
+export class DeviceShareInbox implements ShareInbox {
+  /** The key of the latest share that was read and is not yet acknowledged. */
+  private readShareKey: string | null = null;
 
-    function acknowledge(): void {
-      if (createShareKey(getSharedPayloads()) === createShareKey(payloads)) clearSharedPayloads();
-    }
+  async readShare(): Promise<IncomingShare | null> {
+    const payloads = getSharedPayloads();
+    const key = createShareKey(payloads);
+    if (payloads.length === 0 || key === this.readShareKey) return null;
+    this.readShareKey = key;
+    const acknowledge = (): void => this.acknowledgeShare(key);
 
     // Resolving a link would request it from the network.
     const hasLink = payloads.some(({ shareType }) => shareType === 'url');
@@ -60,11 +62,16 @@ export const deviceShareInbox: ShareInbox = {
       acknowledge();
       throw error;
     }
-  },
+  }
 
-  subscribe(listener) {
+  subscribe(listener: () => void): () => void {
     // Both platforms open the app at `<scheme>://expo-sharing` to announce a share.
     const subscription = Linking.addEventListener('url', listener);
     return () => subscription.remove();
-  },
-};
+  }
+
+  private acknowledgeShare(key: string): void {
+    if (key === this.readShareKey) this.readShareKey = null;
+    if (key === createShareKey(getSharedPayloads())) clearSharedPayloads();
+  }
+}

@@ -1,7 +1,8 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { Mutex } from 'async-mutex';
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'react-redux';
 
 import { Button } from '@/components/atoms/button';
@@ -13,13 +14,14 @@ import { TaskStatus } from '@/screens/scan/task-status';
 import { useImportFailureSheet } from '@/screens/scan/use-import-failure-sheet';
 import { usePageTask } from '@/screens/scan/use-page-task';
 import { getErrorCode } from '@/services/coded-error';
+import type { IncomingShare } from '@/services/share-inbox';
 import { useAppSelector } from '@/store/hooks';
 import { selectLifecycleState } from '@/store/lifecycle-slice';
 import { selectIsActiveAndUnlocked, selectIsLocked } from '@/store/lock/lock-slice';
 import type { RootState } from '@/store/root-reducer';
 
 /** Stores what another app shares as a draft at once, and opens it when the app is unlocked. */
-export function IncomingShareReceiver(): ReactElement {
+export function IncomingShareReceiver({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dependencies = useDependencies();
@@ -29,10 +31,11 @@ export function IncomingShareReceiver(): ReactElement {
   const store = useStore<RootState>();
   const lifecycleState = useAppSelector(selectLifecycleState);
   const isLocked = useAppSelector(selectIsLocked);
+  const isOnboarded = useAppSelector((state) => state.settings.onboarded);
   const isCleanupComplete = useAppSelector((state) => state.lifecycle.isStartupCleanupComplete);
   const [queue] = useState(() => new ShareQueue(dependencies));
-  // One share raises several events, and the later ones must find the inbox empty.
-  const [inboxMutex] = useState(() => new Mutex());
+  const [readMutex] = useState(() => new Mutex());
+  const [importMutex] = useState(() => new Mutex());
   const { shareInbox } = dependencies.services;
 
   async function presentResult({ draftIds, failures, isComplete }: QueueResult): Promise<void> {
@@ -44,8 +47,7 @@ export function IncomingShareReceiver(): ReactElement {
     if (hasDrafts && !opensEditor) showToast(t('import.draftsAdded', { count: draftIds.length }));
   }
 
-  async function receiveShare(): Promise<void> {
-    const share = await shareInbox.readShare();
+  async function receiveShare(share: IncomingShare | null): Promise<void> {
     if (!share && queue.isEmpty) return;
     await task.runTask(async (options) => {
       if (share) await queue.addShare(share, options);
@@ -56,8 +58,10 @@ export function IncomingShareReceiver(): ReactElement {
   }
 
   const checkInbox = useEffectEvent(() => {
-    inboxMutex
-      .runExclusive(receiveShare)
+    // The inbox holds one share, so reading it does not wait for the import of an earlier one.
+    readMutex
+      .runExclusive(() => shareInbox.readShare())
+      .then((share) => importMutex.runExclusive(() => receiveShare(share)))
       .catch((error: unknown) =>
         showFailures([{ fileName: null, code: getErrorCode(error) }], { isPartial: false }),
       );
@@ -65,15 +69,23 @@ export function IncomingShareReceiver(): ReactElement {
 
   useEffect(() => {
     // The start-up clean-up empties the directories that an import works in.
-    if (!isCleanupComplete) return;
+    if (!isCleanupComplete || !isOnboarded) return;
     checkInbox();
     return shareInbox.subscribe(() => checkInbox());
-  }, [isCleanupComplete, lifecycleState, isLocked, shareInbox]);
+  }, [isCleanupComplete, isOnboarded, lifecycleState, isLocked, shareInbox]);
 
+  const isSheetOpen = task.progress !== null && !task.isCancelling;
   return (
-    <BottomSheet isOpen={task.progress !== null && !task.isCancelling} onDismiss={task.cancelTask}>
-      {task.progress && <TaskStatus progress={task.progress} />}
-      <Button label={t('common.cancel')} variant="secondary" onPress={task.cancelTask} />
-    </BottomSheet>
+    <>
+      <View collapsable={false} aria-hidden={isSheetOpen} style={styles.content}>
+        {children}
+      </View>
+      <BottomSheet isOpen={isSheetOpen} onDismiss={task.cancelTask}>
+        {task.progress && <TaskStatus progress={task.progress} />}
+        <Button label={t('common.cancel')} variant="secondary" onPress={task.cancelTask} />
+      </BottomSheet>
+    </>
   );
 }
+
+const styles = StyleSheet.create({ content: { flex: 1 } });
