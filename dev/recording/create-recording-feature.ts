@@ -24,10 +24,16 @@ export function createRecordingFeature({
   const permissions = new FakeRecordingPermissions();
   const engine = new FakeSpeechEngine(fileStore, microphone, SCRIPT);
 
+  async function listAudioPaths(): Promise<string[]> {
+    return (await fileStore.listFiles(MEDIA_DIRECTORY)).filter((path) => path.endsWith('.wav'));
+  }
+
+  async function corruptAudioFiles(): Promise<void> {
+    for (const path of await listAudioPaths()) await fileStore.writeBytes(path, new Uint8Array(64));
+  }
+
   async function deleteAudioFiles(): Promise<void> {
-    for (const path of await fileStore.listFiles(MEDIA_DIRECTORY)) {
-      if (path.endsWith('.wav')) await fileStore.deleteFile(path);
-    }
+    for (const path of await listAudioPaths()) await fileStore.deleteFile(path);
   }
 
   return {
@@ -49,10 +55,17 @@ export function createRecordingFeature({
         'needsDictation',
         'unsupported',
       ]),
+      createChoice('Speech download', engine, 'downloadOutcome', [
+        'installed',
+        'scheduled',
+        'fails',
+      ]),
       createChoice('Speech engine', engine, 'behaviour', ['works', 'fails']),
       createChoice('Recording starts at', engine, 'startPosition', ['start', 'nearLimit']),
+      { label: 'Recognise no speech', run: () => void (engine.script = []) },
       { label: 'Receive a call', run: () => microphone.endStream('interrupted') },
       { label: 'Fail the running capture', run: () => microphone.endStream('failed') },
+      { label: 'Corrupt all audio files', run: corruptAudioFiles },
       { label: 'Delete all audio files', run: deleteAudioFiles },
     ],
   };

@@ -31,6 +31,8 @@ function createResults(sentences: readonly string[]): SpeechResult[] {
 export class FakeSpeechEngine {
   languageStatus: SpeechSupport['status'] = 'installed';
   behaviour: 'works' | 'fails' = 'works';
+  /** Android accepts a download as `scheduled` and installs it later. */
+  downloadOutcome: 'installed' | 'scheduled' | 'fails' = 'installed';
   /** `nearLimit` makes every other capture return at once with 29:20 of audio. */
   startPosition: 'start' | 'nearLimit' = 'start';
   private sentenceIndex = 0;
@@ -45,9 +47,7 @@ export class FakeSpeechEngine {
   createRecognizer(): SpeechRecognizer {
     return {
       getSpeechSupport: async (language = 'en-GB') => ({ status: this.languageStatus, language }),
-      downloadSpeechLanguage: async () => {
-        this.languageStatus = 'installed';
-      },
+      downloadSpeechLanguage: () => this.downloadLanguage(),
       startTranscription: (request) => this.transcribeMicrophone(request),
       transcribe: (_filePath, request) => this.transcribeFile(request),
     };
@@ -55,6 +55,11 @@ export class FakeSpeechEngine {
 
   private get canRecognise(): boolean {
     return this.behaviour === 'works' && this.languageStatus === 'installed';
+  }
+
+  private async downloadLanguage(): Promise<void> {
+    if (this.downloadOutcome === 'fails') throw new Error('downloadOutcome is "fails"');
+    if (this.downloadOutcome === 'installed') this.languageStatus = 'installed';
   }
 
   private async transcribeMicrophone(

@@ -89,21 +89,22 @@ export async function captureScene(
     storageState: createStorageState(createSceneEntries(scene)),
   });
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
-  const problems = collectConsoleProblems(context);
+  const consoleProblems = collectConsoleProblems(context);
+  const problems: string[] = [];
   rmSync(getShotPath('failure'), { force: true });
   try {
     await disableFastRefresh(context);
     const device = await launchSceneDevice(context, getShotPath);
     await Promise.race([runScene(scene, device), rejectAfterTimeout()]);
   } catch (error) {
-    problems.unshift(String(error));
+    problems.push(String(error));
     await context
       .pages()
       .at(-1)
       ?.screenshot({ path: getShotPath('failure') })
       .catch(() => undefined);
   }
-  const distinctProblems = [...new Set(problems)];
+  problems.push(...consoleProblems.filter((text) => !scene.expectedConsoleOutput?.test(text)));
   await context.close();
-  return distinctProblems;
+  return [...new Set(problems)];
 }

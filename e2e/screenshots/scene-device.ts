@@ -29,6 +29,8 @@ export async function launchSceneDevice(
 ): Promise<SceneDevice> {
   const page = await context.newPage();
   await launchApp(page, deviceName);
+  const dispatch: SceneDevice['dispatch'] = (action) =>
+    page.evaluate((value) => void window.devSession!.getRuntime().store.dispatch(value), action);
 
   return {
     page,
@@ -58,8 +60,8 @@ export async function launchSceneDevice(
         (statement) => window.devSession!.getRuntime().dependencies.library.database.run(statement),
         sql,
       ),
-    dispatch: (action) =>
-      page.evaluate((value) => void window.devSession!.getRuntime().store.dispatch(value), action),
+    refreshLibrary: () => dispatch({ type: 'lifecycle/libraryChanged' }),
+    dispatch,
     waitForIdleQueue: () =>
       page.evaluate(() => window.devSession!.getRuntime().dependencies.jobQueue.waitUntilIdle()),
     relaunch: () => launchApp(page, deviceName),

@@ -21,6 +21,8 @@ export interface SceneDevice {
   addItems(items: SampleItem[]): Promise<void>;
   /** Runs one statement on the app's database. */
   runSql(sql: string): Promise<void>;
+  /** Makes the screens read the library again, after a change that bypassed the store. */
+  refreshLibrary(): Promise<void>;
   /** Dispatches a plain Redux action. */
   dispatch(action: { type: string; payload?: unknown }): Promise<void>;
   /** Waits until the queued organising and embedding jobs have run. */
@@ -44,6 +46,8 @@ export interface Scene {
   hasSampleLibrary?: boolean;
   /** Defaults to camera and microphone. The browser denies any other. */
   permissions?: string[];
+  /** Console output that matches it does not fail the scene. */
+  expectedConsoleOutput?: RegExp;
   /** Defaults to one shot of the first screen. */
   run?(device: SceneDevice): Promise<void>;
 }

@@ -13,8 +13,6 @@ const ADD_MISSING_CLIP_SQL = `
   INSERT INTO audio_clips (id, item_id, position, file_path, duration_sec, language, levels)
   SELECT 'missing', item_id, 1, 'media/missing.wav', 20, language, levels FROM audio_clips`;
 
-const LIBRARY_CHANGED = { type: 'lifecycle/libraryChanged' };
-
 async function startRecording(device: SceneDevice): Promise<void> {
   await device.press('Record');
   await device.press('Start recording');
@@ -106,6 +104,20 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'record-language-download',
+    choices: { 'Speech language': 'downloadable', 'Speech download': 'fails' },
+    async run(device) {
+      await device.press('Record');
+      await device.press('Download English');
+      await device.waitForText(/The download didn't start/);
+      await device.takeShot('failed');
+      await device.setChoice('Speech download', 'scheduled');
+      await device.press('Download English');
+      await device.waitForText(/is downloading the language/);
+      await device.takeShot('scheduled');
+    },
+  },
+  {
     name: 'record-failures',
     choices: { Microphone: 'busy' },
     async run(device) {
@@ -173,6 +185,20 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'playback-unusable-audio',
+    async run(device) {
+      await openMemo(device);
+      await device.runAction('Recognise no speech');
+      await transcribeAgain(device);
+      await device.waitForText(/No speech was found/);
+      await device.takeShot('no-speech');
+      await device.runAction('Corrupt all audio files');
+      await device.press('Play recording');
+      await device.waitForText(/couldn't be played/);
+      await device.takeShot('corrupt');
+    },
+  },
+  {
     name: 'playback-failures',
     choices: { 'Speech engine': 'fails' },
     async run(device) {
@@ -188,11 +214,11 @@ export const scenes: Scene[] = [
       await device.waitForText('Download English');
       await device.takeShot('language');
       await device.runSql(ADD_MISSING_CLIP_SQL);
-      await device.dispatch(LIBRARY_CHANGED);
+      await device.refreshLibrary();
       await device.waitForText(/Part of this recording/);
       await device.takeShot('missing-clip');
       await device.runAction('Delete all audio files');
-      await device.dispatch(LIBRARY_CHANGED);
+      await device.refreshLibrary();
       await device.takeShot('missing-file');
     },
   },

@@ -173,7 +173,7 @@ export const scenes: Scene[] = [
     name: 'scan-limits',
     choices: { Camera: 'sample pages' },
     async run(device) {
-      const { page, dispatch, press, runSql, setChoice, takeShot, waitForText } = device;
+      const { page, refreshLibrary, press, runSql, setChoice, takeShot, waitForText } = device;
       await press('Scan');
       await waitForText('Take one photo for each page');
       await setChoice('Disk', 'full');
@@ -188,7 +188,7 @@ export const scenes: Scene[] = [
       await waitForText('An item holds 100 pages');
       await takeShot('100-pages');
       await runSql('DELETE FROM drafts');
-      await dispatch({ type: 'lifecycle/libraryChanged' });
+      await refreshLibrary();
       await waitForText('This scan is no longer here');
       await takeShot('missing');
     },

@@ -1,8 +1,6 @@
 import type { SampleItem } from '../../../dev/samples/sample-item';
 import type { Scene } from '../scene';
 
-const LIBRARY_CHANGED = { type: 'lifecycle/libraryChanged' };
-
 const ITEMS_IN_EACH_STATE: SampleItem[] = [
   { title: 'Door codes', body: 'The loading bay code changes on Mondays.', isPinned: true },
   { title: 'Door codes', body: 'The loading bay code changes on the first of the month.' },
@@ -14,12 +12,12 @@ export const scenes: Scene[] = [
   {
     name: 'item-states',
     choices: { Embedder: 'not ready' },
-    async run({ page, press, addItems, runSql, dispatch, takeShot, waitForText }) {
+    async run({ page, press, addItems, runSql, refreshLibrary, takeShot, waitForText }) {
       await addItems(ITEMS_IN_EACH_STATE);
       await runSql(`UPDATE pages SET image_path = 'media/missing.jpg'`);
       await runSql(`UPDATE items SET conflict_of_id = (SELECT id FROM items WHERE is_pinned)
          WHERE source = 'manual' AND NOT is_pinned`);
-      await dispatch(LIBRARY_CHANGED);
+      await refreshLibrary();
       await waitForText('Conflict copy');
       await takeShot('home');
       await press(/^Door codes, Note, Conflict copy/);
@@ -39,7 +37,7 @@ export const scenes: Scene[] = [
       await takeShot('missing-page-viewer');
       await press('Close');
       await runSql(`DELETE FROM items WHERE source = 'scan'`);
-      await dispatch(LIBRARY_CHANGED);
+      await refreshLibrary();
       await waitForText('This item was deleted');
       await takeShot('deleted');
     },
@@ -92,4 +90,22 @@ export const scenes: Scene[] = [
     },
   },
   { name: 'startup-error', choices: { Database: 'fails to open' } },
+  {
+    name: 'crash',
+    expectedConsoleOutput: /getHours failed/,
+    async run({ page, addItems, runSql, refreshLibrary, waitForText, takeShot }) {
+      await addItems([{ title: 'Budget', body: 'Travel is capped.' }]);
+      await waitForText('Budget');
+      // An item's row formats its time while it renders.
+      await page.evaluate(() => {
+        Date.prototype.getHours = () => {
+          throw new Error('getHours failed');
+        };
+      });
+      await runSql('UPDATE items SET created_at = created_at + 1');
+      await refreshLibrary();
+      await waitForText('Something went wrong');
+      await takeShot();
+    },
+  },
 ];
