@@ -189,7 +189,7 @@ export const scenes: Scene[] = [
       await takeShot('100-pages');
       await runSql('DELETE FROM drafts');
       await refreshLibrary();
-      await waitForText('This scan is no longer here');
+      await waitForText('This draft is gone');
       await takeShot('missing');
     },
   },
