@@ -14,7 +14,7 @@ import { delay } from './delay';
 
 export const BILLING_OUTCOMES = ['succeed', 'cancel', 'time out', 'refuse', 'pending'] as const;
 
-export const FAKE_BILLING_TIMEOUT_MS = 10_000;
+const FAKE_BILLING_TIMEOUT_MS = 10_000;
 
 const STORAGE_KEY = 'fakeBilling';
 

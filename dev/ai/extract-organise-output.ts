@@ -36,7 +36,7 @@ interface Term {
 }
 
 /** Weighs each stem by its count, and by more when it is in the title. */
-function weighTerms(title: string, body: string): Map<string, Term> {
+function computeTermWeights(title: string, body: string): Map<string, Term> {
   const termsByStem = new Map<string, Term>();
   for (const [text, weight] of [
     [title, TITLE_WEIGHT],
@@ -98,7 +98,7 @@ export function extractOrganiseOutput({
 }: OrganisePrompt): OrganiseOutput {
   const [title = '', ...bodyLines] = document.split('\n');
   const body = bodyLines.join('\n').trim();
-  const terms = weighTerms(title, body);
+  const terms = computeTermWeights(title, body);
   const category = chooseCategory(existingCategories, terms);
   return {
     summary: extractSummary(body || title, terms),

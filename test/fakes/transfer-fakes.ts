@@ -41,7 +41,7 @@ export function createPickedArchive(fileStore: FileStore, bytes: Uint8Array): Pi
   };
 }
 
-export class FakeArchivePicker implements ArchivePicker {
+class FakeArchivePicker implements ArchivePicker {
   /** What the user picks, or null when they cancel. */
   pickedBytes: Uint8Array | null = null;
 

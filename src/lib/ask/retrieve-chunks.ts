@@ -7,7 +7,12 @@ import type { ItemFilters } from '@/lib/search/filters';
 import { findNearestChunks, scoreChunks, type ScoredChunk } from '@/lib/search/nearest-chunks';
 import { CodedError } from '@/services/coded-error';
 
-import { findChunksByWords, getCoverage, scoreItemsByWords, weighStems } from './score-by-words';
+import {
+  findChunksByWords,
+  getCoverage,
+  scoreItemsByWords,
+  computeStemWeights,
+} from './score-by-words';
 
 interface RetrievedChunk extends ItemChunk {
   /** The higher of the chunk's cosine and its weighted share of one question's terms. */
@@ -116,7 +121,7 @@ async function retrieveChunks(
   const chunks = await readChunks(database, selectChunkIds(sortCandidates(candidates, itemScores)));
 
   const weightLists = await Promise.all(
-    questions.map((question) => weighStems(database, question)),
+    questions.map((question) => computeStemWeights(database, question)),
   );
   return chunks.map((chunk) => {
     const cosine = candidates.find(({ chunkId }) => chunkId === chunk.id)?.cosine ?? 0;

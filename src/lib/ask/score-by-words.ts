@@ -70,7 +70,10 @@ export interface StemWeight {
 }
 
 /** Returns the distinct stems that name the subject of `text`. */
-export async function weighStems(executor: SqlExecutor, text: string): Promise<StemWeight[]> {
+export async function computeStemWeights(
+  executor: SqlExecutor,
+  text: string,
+): Promise<StemWeight[]> {
   const stems = [...new Set(listContentStems(text))];
   const subjectStems = stems.filter((stem) => !HIRAGANA.test(stem));
   const rows = await executor.query<{ stem: string; chunkCount: number; totalCount: number }>(

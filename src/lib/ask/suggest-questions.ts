@@ -1,6 +1,6 @@
 import type { SqlExecutor } from '@/lib/database/serialized-database';
 
-import { weighStems } from './score-by-words';
+import { computeStemWeights } from './score-by-words';
 
 const MAX_SUGGESTION_COUNT = 3;
 const MAX_TAG_SUGGESTION_COUNT = 2;
@@ -26,7 +26,7 @@ async function listAnswerableTagNames(
   );
   const names: string[] = [];
   for (const { name } of tags) {
-    const stems = await weighStems(executor, name);
+    const stems = await computeStemWeights(executor, name);
     if (stems.length > 0 && stems.every(({ chunkCount }) => chunkCount > 0)) names.push(name);
     if (names.length === MAX_TAG_SUGGESTION_COUNT) break;
   }

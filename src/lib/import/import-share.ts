@@ -6,7 +6,7 @@ import { getErrorCode } from '@/services/coded-error';
 import type { IncomingShare } from '@/services/share-inbox';
 
 import { importFiles, type ImportFailure, type ImportProgress } from './import-files';
-import { normaliseImportedText } from './imported-text';
+import { normalizeImportedText } from './imported-text';
 
 export interface ShareResult {
   draftIds: string[];
@@ -16,7 +16,7 @@ export interface ShareResult {
 function joinSharedTexts(texts: readonly string[]): { body: string; failures: ImportFailure[] } {
   const text = texts.join('\n\n');
   try {
-    return { body: text.trim() === '' ? '' : normaliseImportedText(text), failures: [] };
+    return { body: text.trim() === '' ? '' : normalizeImportedText(text), failures: [] };
   } catch (error) {
     return { body: '', failures: [{ fileName: null, code: getErrorCode(error) }] };
   }

@@ -7,7 +7,7 @@ import type { FileStore } from '@/services/file-store';
 const MAX_TEXT_FILE_BYTES = MAX_BODY_LENGTH * 4 + 3;
 
 /** Returns `text` as an item's body, with LF line ends. Throws when it is blank or too long. */
-export function normaliseImportedText(text: string): string {
+export function normalizeImportedText(text: string): string {
   const body = text
     .replace(/\r\n?/g, '\n')
     .replace(/^\s*\n/, '')
@@ -35,5 +35,5 @@ export async function readTextFile(fileStore: FileStore, path: string): Promise<
   if (size > MAX_TEXT_FILE_BYTES) {
     throw new CodedError('textTooLong', `File size ${size} exceeds ${MAX_TEXT_FILE_BYTES}`);
   }
-  return normaliseImportedText(decodeUtf8(await fileStore.readBytes(path)));
+  return normalizeImportedText(decodeUtf8(await fileStore.readBytes(path)));
 }

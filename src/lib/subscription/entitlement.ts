@@ -13,7 +13,7 @@ export const entitlementSchema = z.object({
 }) satisfies z.ZodType<Entitlement>;
 
 /** Returns the last time at which `entitlement` holds without the store's confirmation. */
-export function getOfflineDeadline({ expiresAt, checkedAt }: Entitlement): number {
+function getOfflineDeadline({ expiresAt, checkedAt }: Entitlement): number {
   return (expiresAt ?? checkedAt) + OFFLINE_GRACE_PERIOD_MS;
 }
 

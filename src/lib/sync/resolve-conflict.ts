@@ -23,7 +23,7 @@ function isDeletedItem({ data }: SyncRecord): boolean {
   return data.kind === 'item' && data.value === null;
 }
 
-function outranks(record: SyncRecord, other: SyncRecord): boolean {
+function hasHigherPriority(record: SyncRecord, other: SyncRecord): boolean {
   if (isDeletedItem(record) !== isDeletedItem(other)) return isDeletedItem(record);
   if (isSuccessor(record.version, other.version)) return true;
   if (isSuccessor(other.version, record.version)) return false;
@@ -35,7 +35,7 @@ function outranks(record: SyncRecord, other: SyncRecord): boolean {
 
 /** Merges two versions of one record. The order of the arguments has no effect on the result. */
 export function resolveConflict(local: SyncRecord, remote: SyncRecord): Resolution {
-  const [winner, loser] = outranks(remote, local) ? [remote, local] : [local, remote];
+  const [winner, loser] = hasHigherPriority(remote, local) ? [remote, local] : [local, remote];
   const vector = joinVectors(winner.version.vector, loser.version.vector);
   return {
     winner,
