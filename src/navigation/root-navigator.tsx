@@ -1,6 +1,6 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { OverlayProvider } from '@/components/organisms/overlay-provider';
@@ -30,10 +30,13 @@ import { TabNavigator } from './tab-navigator';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
+const ROUTES_WITH_BOTTOM_CONTROLS = ['Tabs', 'Scan', 'Record'];
+
 /** Every route is a card: a native modal would be presented above the lock screen. */
 export function RootNavigator(): ReactElement {
   const { colors, scheme } = useTheme();
   const isOnboarded = useAppSelector((state) => state.settings.onboarded);
+  const [routeName, setRouteName] = useState<string>('Tabs');
   const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
   const captureAnimation = useReducedMotion() ? 'fade' : 'slide_from_bottom';
 
@@ -41,8 +44,9 @@ export function RootNavigator(): ReactElement {
     <NavigationContainer
       theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
       documentTitle={{ enabled: false }}
+      onStateChange={(state) => setRouteName(state?.routes[state.index]?.name ?? 'Tabs')}
     >
-      <OverlayProvider>
+      <OverlayProvider hasBottomControls={ROUTES_WITH_BOTTOM_CONTROLS.includes(routeName)}>
         <IncomingShareReceiver>
           {/* Swipe back starts at the edge, because it would otherwise take a seek or a pan on iOS 26. */}
           <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>

@@ -11,20 +11,27 @@ import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useTheme } from '@/hooks/use-theme';
 
 /** Clears the tallest stack of bottom controls: Home's tab bar, banner and capture bar. */
-const BOTTOM_CLEARANCE = 180;
-const LARGE_TEXT_BOTTOM_CLEARANCE = 200;
-/** Clears a button or the composer above the keyboard. */
-const KEYBOARD_CLEARANCE = 80;
+const CONTROLS_CLEARANCE = 180;
+const LARGE_TEXT_CONTROLS_CLEARANCE = 200;
+/** Clears a footer's button, or the composer above the keyboard. */
+const BUTTON_CLEARANCE = 80;
 
-export function Toast({ message }: { message: string }): ReactElement {
+interface ToastProps {
+  message: string;
+  /** The screen has tabs or capture controls at its bottom. */
+  hasBottomControls: boolean;
+}
+
+export function Toast({ message, hasBottomControls }: ToastProps): ReactElement {
   const { colors } = useTheme();
-  const clearance = useIsLargeText() ? LARGE_TEXT_BOTTOM_CLEARANCE : BOTTOM_CLEARANCE;
-  const bottom = useSafeAreaInsets().bottom + clearance;
+  const controlsClearance = useIsLargeText() ? LARGE_TEXT_CONTROLS_CLEARANCE : CONTROLS_CLEARANCE;
+  const bottom =
+    useSafeAreaInsets().bottom + (hasBottomControls ? controlsClearance : BUTTON_CLEARANCE);
   useAnnouncement(message);
 
   return (
     <KeyboardStickyView
-      offset={{ opened: bottom - KEYBOARD_CLEARANCE }}
+      offset={{ opened: bottom - BUTTON_CLEARANCE }}
       style={[styles.container, { bottom }]}
     >
       <FadeIn role="alert" style={[styles.toast, { backgroundColor: colors.primary }]}>

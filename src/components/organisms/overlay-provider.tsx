@@ -52,8 +52,17 @@ function createSheetOpener(
     });
 }
 
+interface OverlayProviderProps {
+  /** Raises toasts above the tabs or the capture controls. */
+  hasBottomControls?: boolean;
+  children: ReactNode;
+}
+
 /** Hosts sheets and toasts above the navigator and inside the app's tree, so the lock covers them. */
-export function OverlayProvider({ children }: { children: ReactNode }): ReactElement {
+export function OverlayProvider({
+  hasBottomControls = false,
+  children,
+}: OverlayProviderProps): ReactElement {
   const [sheets, setSheets] = useState<SheetEntry[]>([]);
   const [toast, setToast] = useState<{ message: string } | null>(null);
   const [host] = useState<OverlayHost>(() => ({
@@ -92,7 +101,9 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactEle
           </BottomSheet>
         </ColorSchemeContext>
       ))}
-      {toast && !isCovered && <Toast key={toast.message} message={toast.message} />}
+      {toast && !isCovered && (
+        <Toast key={toast.message} message={toast.message} hasBottomControls={hasBottomControls} />
+      )}
     </OverlayHostContext>
   );
 }
