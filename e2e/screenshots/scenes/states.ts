@@ -92,17 +92,12 @@ export const scenes: Scene[] = [
   { name: 'startup-error', choices: { Database: 'fails to open' } },
   {
     name: 'crash',
-    expectedConsoleOutput: /getHours failed/,
-    async run({ page, addItems, runSql, refreshLibrary, waitForText, takeShot }) {
+    expectedConsoleOutput: /Element type is invalid|React.jsx: type is invalid/,
+    async run({ addItems, runSql, refreshLibrary, waitForText, takeShot }) {
       await addItems([{ title: 'Budget', body: 'Travel is capped.' }]);
-      await waitForText('Budget');
-      // An item's row formats its time while it renders.
-      await page.evaluate(() => {
-        Date.prototype.getHours = () => {
-          throw new Error('getHours failed');
-        };
-      });
-      await runSql('UPDATE items SET created_at = created_at + 1');
+      // No icon exists for this source, so the item's row throws while it renders.
+      await runSql('PRAGMA ignore_check_constraints = ON');
+      await runSql(`UPDATE items SET source = 'unknown'`);
       await refreshLibrary();
       await waitForText('Something went wrong');
       await takeShot();
