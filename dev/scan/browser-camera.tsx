@@ -30,6 +30,17 @@ function SamplePreview({ ref, onReady }: CameraPreviewProps): ReactElement {
   return <Image source={{ uri }} onLoad={onReady} resizeMode="contain" style={styles.samplePage} />;
 }
 
+/** In a browser, expo-camera reports that it is ready before its video has a frame to capture. */
+function WebcamPreview({ onReady, ...props }: CameraPreviewProps): ReactElement {
+  useEffect(() => {
+    // Media events do not bubble, so the listener is in the capture phase.
+    document.addEventListener('canplaythrough', onReady, true);
+    return () => document.removeEventListener('canplaythrough', onReady, true);
+  }, [onReady]);
+
+  return <deviceCamera.Preview {...props} onReady={() => undefined} />;
+}
+
 function MissingPreview({ onError }: CameraPreviewProps): null {
   useEffect(() => onError(), [onError]);
   return null;
@@ -52,7 +63,7 @@ export function createBrowserCamera(): BrowserCamera {
     requestPermission: () => resolvePermission(deviceCamera.requestPermission),
     get Preview() {
       if (camera.mode === 'missing') return MissingPreview;
-      return usesWebcam ? deviceCamera.Preview : SamplePreview;
+      return usesWebcam ? WebcamPreview : SamplePreview;
     },
   };
   return camera;
