@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Underlay } from '@/components/atoms/underlay';
 import { IsCoveredContext, useIsCovered } from '@/hooks/use-is-covered';
 
 interface CoverableProps {
@@ -15,14 +16,9 @@ export function Coverable({ cover, children }: CoverableProps): ReactElement {
   const isParentCovered = useIsCovered();
   return (
     <View style={styles.fill}>
-      {/* A flattened view would move its native children each time the cover comes and goes. */}
-      <View
-        collapsable={false}
-        aria-hidden={isCovered}
-        style={[styles.fill, isCovered && styles.hidden]}
-      >
+      <Underlay hasOverlay={isCovered} style={isCovered && styles.hidden}>
         <IsCoveredContext value={isCovered || isParentCovered}>{children}</IsCoveredContext>
-      </View>
+      </Underlay>
       {isCovered && <View style={StyleSheet.absoluteFill}>{cover}</View>}
     </View>
   );

@@ -6,8 +6,8 @@ import {
   type ReactNode,
   type SetStateAction,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
 
+import { Underlay } from '@/components/atoms/underlay';
 import { Toast } from '@/components/molecules/toast';
 import type { ColorScheme } from '@/constants/theme';
 import { useIsCovered } from '@/hooks/use-is-covered';
@@ -82,14 +82,7 @@ export function OverlayProvider({
 
   return (
     <OverlayHostContext value={host}>
-      {/* A flattened view would move the native screens each time a sheet opens and closes. */}
-      <View
-        collapsable={false}
-        aria-hidden={sheets.some((sheet) => sheet.isOpen)}
-        style={styles.content}
-      >
-        {children}
-      </View>
+      <Underlay hasOverlay={sheets.some((sheet) => sheet.isOpen)}>{children}</Underlay>
       {sheets.map(({ id, scheme, content, isOpen, dismiss }) => (
         <ColorSchemeContext key={id} value={scheme}>
           <BottomSheet
@@ -107,5 +100,3 @@ export function OverlayProvider({
     </OverlayHostContext>
   );
 }
-
-const styles = StyleSheet.create({ content: { flex: 1 } });

@@ -1,7 +1,7 @@
 import { hashText } from '@/lib/identifiers';
 import { collapseWhitespace, isBlank, truncateText } from '@/lib/text/length';
 
-import type { ItemContent } from './item-content';
+import type { ItemContent, Page } from './item-content';
 
 const MAX_ORGANISE_INPUT_LENGTH = 6_000;
 const MAX_PREVIEW_LENGTH = 160;
@@ -21,6 +21,10 @@ export function getPageTextMissingFromBody({ body, pages }: Omit<ItemText, 'titl
       .filter((line) => !bodyLines.has(line))
       .join('\n'),
   );
+}
+
+export function hasRecognisedText({ ocrText }: Page): boolean {
+  return ocrText.trim() !== '';
 }
 
 export function hasText({ body, pages }: Omit<ItemText, 'title'>): boolean {

@@ -2,10 +2,10 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { Mutex } from 'async-mutex';
 import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useStore } from 'react-redux';
 
 import { Button } from '@/components/atoms/button';
+import { Underlay } from '@/components/atoms/underlay';
 import { BottomSheet } from '@/components/organisms/bottom-sheet';
 import { useDependencies } from '@/hooks/use-dependencies';
 import { useOverlays } from '@/hooks/use-overlays';
@@ -77,9 +77,7 @@ export function IncomingShareReceiver({ children }: { children: ReactNode }): Re
   const isSheetOpen = task.progress !== null && !task.isCancelling;
   return (
     <>
-      <View collapsable={false} aria-hidden={isSheetOpen} style={styles.content}>
-        {children}
-      </View>
+      <Underlay hasOverlay={isSheetOpen}>{children}</Underlay>
       <BottomSheet isOpen={isSheetOpen} onDismiss={task.cancelTask}>
         {task.progress && <TaskStatus progress={task.progress} />}
         <Button label={t('common.cancel')} variant="secondary" onPress={task.cancelTask} />
@@ -87,5 +85,3 @@ export function IncomingShareReceiver({ children }: { children: ReactNode }): Re
     </>
   );
 }
-
-const styles = StyleSheet.create({ content: { flex: 1 } });

@@ -2,8 +2,6 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/atoms/button';
-import { EmptyState } from '@/components/molecules/empty-state';
 import { Screen } from '@/components/molecules/screen';
 import { ScreenPlaceholder } from '@/components/organisms/screen-placeholder';
 import type { StackRoutes } from '@/navigation/routes';
@@ -26,18 +24,16 @@ export function ItemScreen({
       ) : (
         <ScreenPlaceholder
           onBack={navigation.goBack}
-          isMissing={item === null}
+          missingState={
+            item === null && {
+              icon: 'delete',
+              title: t('item.missingTitle'),
+              message: t('item.missingMessage'),
+            }
+          }
           isError={isError}
           onRetry={refetch}
-        >
-          <EmptyState
-            icon="delete"
-            title={t('item.missingTitle')}
-            message={t('item.missingMessage')}
-          >
-            <Button label={t('item.goBack')} isCompact onPress={navigation.goBack} />
-          </EmptyState>
-        </ScreenPlaceholder>
+        />
       )}
     </Screen>
   );

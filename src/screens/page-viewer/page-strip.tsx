@@ -10,10 +10,7 @@ import { GUTTER, SPACING } from '@/constants/theme';
 import { useDependencies } from '@/hooks/use-dependencies';
 import { useIsLargeText } from '@/hooks/use-is-large-text';
 import type { Page } from '@/lib/items/item-content';
-
-function hasText(page: Page): boolean {
-  return page.ocrText.trim() !== '';
-}
+import { hasRecognisedText } from '@/lib/items/item-text';
 
 /** The thumbnails of an item or a draft, scrolling through the gutters. Each opens the viewer. */
 export function PageStrip({ pages }: { pages: Page[] }): ReactElement | null {
@@ -36,7 +33,7 @@ export function PageStrip({ pages }: { pages: Page[] }): ReactElement | null {
       renderItem={({ item: page, index }) => (
         <Touchable
           aria-label={t('pages.open', { number: index + 1 })}
-          accessibilityHint={hasText(page) ? undefined : t('pages.noText')}
+          accessibilityHint={hasRecognisedText(page) ? undefined : t('pages.noText')}
           onPress={() => navigation.navigate('PageViewer', { pages, initialIndex: index })}
         >
           <PageImage
@@ -44,7 +41,7 @@ export function PageStrip({ pages }: { pages: Page[] }): ReactElement | null {
             variant="thumbnail"
             style={isLargeText ? styles.largeThumbnail : styles.thumbnail}
           />
-          {!hasText(page) && (
+          {!hasRecognisedText(page) && (
             <View style={styles.flag}>
               <Badge label={t('pages.noText')} color="textPrimary" />
             </View>

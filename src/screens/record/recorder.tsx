@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -10,6 +10,7 @@ import { SPACING } from '@/constants/theme';
 import { useAction } from '@/hooks/use-action';
 import { useLeaveDraft } from '@/hooks/use-leave-draft';
 import { useOverlays } from '@/hooks/use-overlays';
+import { useReplaceWithEditor } from '@/hooks/use-replace-with-editor';
 import type { Draft } from '@/lib/drafts/draft';
 import {
   getRecordingPhase,
@@ -44,6 +45,7 @@ export function Recorder({ draft }: { draft: Draft }): ReactElement {
   const insets = useSafeAreaInsets();
   const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
   const runAction = useAction();
+  const replaceWithEditor = useReplaceWithEditor();
   const { showToast } = useOverlays();
   const [session, state] = useRecordingSession(draft);
   const recordingStart = useRecordingStart(session);
@@ -63,9 +65,7 @@ export function Recorder({ draft }: { draft: Draft }): ReactElement {
       await session.finish();
       // The microphone may have delivered nothing yet.
       if (getRecordingPhase(session.getState()) === 'idle') return;
-      // `replace` acts on the top screen, which may by now be the editor of an incoming share.
-      if (!navigation.isFocused()) return;
-      navigation.dispatch(StackActions.replace('Editor', { draftId: draft.id }));
+      replaceWithEditor(draft.id);
     });
   }
 

@@ -1,4 +1,4 @@
-import { StackActions, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
 import { ScreenHeader } from '@/components/molecules/screen-header';
@@ -6,6 +6,7 @@ import { useAction } from '@/hooks/use-action';
 import { useDependencies } from '@/hooks/use-dependencies';
 import { useDoubleTapGuard } from '@/hooks/use-double-tap-guard';
 import { useLeaveDraft } from '@/hooks/use-leave-draft';
+import { useReplaceWithEditor } from '@/hooks/use-replace-with-editor';
 import { hasUnsavedContent, type Draft } from '@/lib/drafts/draft';
 import { recognisePendingPages } from '@/lib/scan/recognise-pages';
 
@@ -27,6 +28,7 @@ export function ScanContent({ draft }: { draft: Draft }): ReactElement {
   const navigation = useNavigation();
   const { library } = useDependencies();
   const runAction = useAction();
+  const replaceWithEditor = useReplaceWithEditor();
   const guardPress = useDoubleTapGuard();
   const task = usePageTask();
   const cameraStatus = useCameraStatus();
@@ -53,9 +55,7 @@ export function ScanContent({ draft }: { draft: Draft }): ReactElement {
     const isComplete = await task.runTask((options) =>
       recognisePendingPages(library, draft.id, options),
     );
-    // `replace` acts on the top screen, which may by now be the editor of an incoming share.
-    if (!isComplete || !navigation.isFocused()) return;
-    navigation.dispatch(StackActions.replace('Editor', { draftId: draft.id }));
+    if (isComplete) replaceWithEditor(draft.id);
   }
 
   if (task.progress) {

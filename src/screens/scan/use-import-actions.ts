@@ -1,10 +1,10 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useAction } from '@/hooks/use-action';
 import { useDependencies } from '@/hooks/use-dependencies';
 import { useMenu } from '@/hooks/use-menu';
 import { useOverlays } from '@/hooks/use-overlays';
+import { useReplaceWithEditor } from '@/hooks/use-replace-with-editor';
 import { hasUnsavedContent, type Draft } from '@/lib/drafts/draft';
 import { importFiles } from '@/lib/import/import-files';
 import { MAX_PAGE_COUNT } from '@/lib/limits';
@@ -21,7 +21,7 @@ export interface ImportActions {
 
 export function useImportActions(draft: Draft, task: PageTask): ImportActions {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const replaceWithEditor = useReplaceWithEditor();
   const dependencies = useDependencies();
   const { showToast } = useOverlays();
   const showMenu = useMenu();
@@ -37,9 +37,7 @@ export function useImportActions(draft: Draft, task: PageTask): ImportActions {
     const failedFileCount = failures.filter((failure) => failure.pageNumber === undefined).length;
     const isOnlyContent = files.length === 1 && !hasUnsavedContent(draft);
 
-    if (noteCount === 1 && isOnlyContent && navigation.isFocused()) {
-      return navigation.dispatch(StackActions.replace('Editor', { draftId: noteDraftIds[0] }));
-    }
+    if (noteCount === 1 && isOnlyContent && replaceWithEditor(noteDraftIds[0]!)) return;
     // A toast would cover the sheet.
     await showFailures(failures, { isPartial: failedFileCount < files.length });
     if (noteCount > 0) showToast(t('import.notesAdded', { count: noteCount }));
